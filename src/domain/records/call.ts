@@ -1,0 +1,40 @@
+import { z } from 'zod/v3';
+
+import type { LocalDate } from '../time/localDate';
+import { dateSchema, dateTimeSchema, notesSchema, timeSchema } from './fields';
+
+export const CALL_OUTCOMES = [
+  'notCalled',
+  'tested',
+  'excused',
+  'missed',
+] as const;
+
+export type CallOutcome = (typeof CALL_OUTCOMES)[number];
+
+export const CALL_OUTCOME_LABELS: Record<CallOutcome, string> = {
+  excused: 'Excused',
+  missed: 'Missed',
+  notCalled: 'Not called',
+  tested: 'Tested',
+};
+
+/** The date is the id: there is at most one call a day. */
+export const colorCallSchema = z.object({
+  calledAt: timeSchema.nullable(),
+  createdAt: dateTimeSchema,
+  date: dateSchema,
+  note: notesSchema.nullable(),
+  outcome: z.enum(CALL_OUTCOMES),
+});
+
+/** The color was named on `callDate`, and no outcome is true yet. */
+export const pendingTestSchema = z.object({
+  callDate: dateSchema,
+  createdAt: dateTimeSchema,
+  dueAt: dateTimeSchema,
+});
+
+export type ColorCall = z.infer<typeof colorCallSchema>;
+export type PendingTest = z.infer<typeof pendingTestSchema>;
+export type CallsByDate = Record<LocalDate, ColorCall>;

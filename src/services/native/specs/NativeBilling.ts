@@ -8,7 +8,7 @@ import {
 export type StoreOffer = {
   /** The localized price after any introductory period. */
   price: string;
-  /** Google Play's offer token; null on the App Store, which picks the offer. */
+  /** Selects a Google Play subscription offer; null for every other offer. */
   token: string | null;
   /** The free trial as an ISO 8601 duration, such as P1W. */
   trialPeriod: string | null;
@@ -23,9 +23,9 @@ export interface Spec extends TurboModule {
   /** Omits pending, suspended, expired and refunded purchases. */
   getOwnedProductIds: () => Promise<string[]>;
   readonly onPurchasesChanged: CodegenTypes.EventEmitter<void>;
+  /** `offerToken` comes from the latest `getOffers` call for `productId`. */
   purchase: (
     productId: string,
-    isSubscription: boolean,
     offerToken: string | null,
   ) => Promise<'cancelled' | 'pending' | 'purchased'>;
   /** May ask the user to sign in to the store. */

@@ -33,6 +33,7 @@ const SHARED_PATTERNS = [
     regex: '^@/services/native',
   },
   {
+    caseSensitive: true,
     message: 'Use the @/ alias, so that the layer rules see the import.',
     regex: `^(\\.\\./)+(${Object.keys(ALLOWED_LAYERS).join('|')})(/|$)`,
   },

@@ -20,6 +20,10 @@ export default defineConfig(
     plugins: { perfectionist, unicorn },
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { ignoreRestSiblings: true },
@@ -86,6 +90,11 @@ export default defineConfig(
       testingLibrary.configs['flat/react'],
     ],
     files: ['**/*.test.{ts,tsx}'],
+  },
+  {
+    // The control panel exists to change the stand-ins that it is given.
+    files: ['dev/panel/*.tsx'],
+    rules: { 'react-hooks/immutability': 'off' },
   },
   boundaryConfigs,
 );

@@ -1,5 +1,3 @@
-import type { z } from 'zod/v3';
-
 import { notesSchema, shortTextSchema } from '../records/fields';
 import {
   acceptValue,

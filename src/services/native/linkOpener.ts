@@ -4,7 +4,7 @@ import type { LinkOpener } from '../LinkOpener';
 
 export function createNativeLinkOpener(): LinkOpener {
   return {
-    getInitialUrl: async () => (await Linking.getInitialURL()) ?? null,
+    getInitialUrl: () => Linking.getInitialURL(),
     openSettings: () => Linking.openSettings(),
     openUrl: async (url) => {
       await Linking.openURL(url);

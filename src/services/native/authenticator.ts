@@ -1,0 +1,5 @@
+import type { Authenticator } from '../Authenticator';
+
+export function createNativeAuthenticator(): Authenticator {
+  return {};
+}

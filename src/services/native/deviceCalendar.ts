@@ -1,0 +1,5 @@
+import type { DeviceCalendar } from '../DeviceCalendar';
+
+export function createNativeDeviceCalendar(): DeviceCalendar {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { NetworkMonitor } from '../NetworkMonitor';
+
+export function createNativeNetworkMonitor(): NetworkMonitor {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Notifier } from '../Notifier';
+
+export function createNativeNotifier(): Notifier {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PdfExporter } from '../PdfExporter';
+
+export function createNativePdfExporter(): PdfExporter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PrivacyScreen } from '../PrivacyScreen';
+
+export function createNativePrivacyScreen(): PrivacyScreen {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WidgetStore } from '../WidgetStore';
+
+export function createNativeWidgetStore(): WidgetStore {
+  return {};
+}

@@ -1,0 +1,4 @@
+import type { Services } from '@/services/Services';
+
+export const registerNotificationHandler: (services: Services) => void = () =>
+  undefined;

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const calendarStatusSlice = createSlice({
+  initialState: {},
+  name: 'calendarStatus',
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const reminderStatusSlice = createSlice({
+  initialState: {},
+  name: 'reminderStatus',
+  reducers: {},
+});

@@ -1,0 +1,40 @@
+import type {
+  EnhancedStore,
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+
+import type { Services } from '@/services/Services';
+
+import type { StoredRow } from './persistence/readRows';
+import type { Rows } from './persistence/rows';
+import type { WriteError } from './slices/storage';
+import type { TransientState } from './transientReducers';
+
+export type RootState = Rows & TransientState;
+
+interface Persistence {
+  /** Resolves to null once the current state is stored. */
+  flush: () => Promise<WriteError | null>;
+  /** Puts `rows` into the state. Nothing is written before this. */
+  start: (rows: readonly StoredRow[]) => Promise<void>;
+}
+
+export interface ThunkExtra {
+  persistence: Persistence;
+  services: Services;
+}
+
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  ThunkExtra,
+  UnknownAction
+>;
+
+export type AppStore = Omit<EnhancedStore<RootState>, 'dispatch'> & {
+  dispatch: AppDispatch;
+};

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import type { ColorName } from '@/assets/theme/colors';
+import {
+  MAX_FONT_SCALES,
+  TYPOGRAPHY,
+  type TextVariant,
+} from '@/assets/theme/typography';
+import { useTheme } from '@/context/ThemeContext';
+
+interface Props extends TextProps {
+  align?: 'center' | 'right';
+  color?: ColorName;
+  variant?: TextVariant;
+}
+
+export function AppText({
+  align,
+  color = 'onSurface',
+  style,
+  variant = 'body',
+  ...textProps
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      {...textProps}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[color], flexShrink: 1, textAlign: align },
+        style,
+      ]}
+    />
+  );
+}

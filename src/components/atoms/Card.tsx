@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
+
+import type { ColorName } from '@/assets/theme/colors';
+import { RADII, SPACING } from '@/assets/theme/layout';
+import { useTheme } from '@/context/ThemeContext';
+
+import { Stack } from './Stack';
+
+interface Props extends ViewProps {
+  /** Outlines a card that needs attention. */
+  borderColor?: ColorName;
+}
+
+export function Card({ borderColor, style, ...viewProps }: Props): ReactNode {
+  const theme = useTheme();
+  return (
+    <Stack
+      {...viewProps}
+      gap="md"
+      style={[
+        {
+          backgroundColor: theme.colors.surface,
+          borderColor: borderColor
+            ? theme.colors[borderColor]
+            : theme.cardBorderColor,
+          borderRadius: RADII.card,
+          borderWidth: 1,
+          boxShadow: theme.cardShadow,
+          padding: SPACING.lg,
+        },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+
+import { Icon } from '../atoms/Icon';
+import { Touchable } from '../atoms/Touchable';
+import { RowContent, type RowContentProps } from './RowContent';
+
+interface Props extends RowContentProps {
+  /** What a screen reader says for `accessory`. */
+  accessoryLabel?: string;
+  onPress: () => unknown;
+}
+
+/** A row that opens something. It has a chevron unless it has an accessory. */
+export function ListRow({
+  accessoryLabel,
+  onPress,
+  ...content
+}: Props): ReactNode {
+  const label = [content.title, content.caption, accessoryLabel]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <Touchable label={label} onPress={onPress}>
+      <RowContent
+        control={!content.accessory && <Icon icon={ChevronRight} size={18} />}
+        {...content}
+      />
+    </Touchable>
+  );
+}

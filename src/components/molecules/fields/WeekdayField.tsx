@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII } from '@/assets/theme/layout';
+import { COMPACT_FONT_SCALE } from '@/assets/theme/typography';
+import { useTheme } from '@/context/ThemeContext';
+import { formatShortWeekday, formatWeekday } from '@/domain/format/dates';
+import { ALL_WEEKDAYS, type Weekday } from '@/domain/time/localDate';
+
+import { AppText } from '../../atoms/AppText';
+import { Stack } from '../../atoms/Stack';
+import { Touchable } from '../../atoms/Touchable';
+import { FieldMessage } from './FieldMessage';
+import type { FieldProps } from './fieldProps';
+
+export function WeekdayField({
+  error,
+  hint,
+  label,
+  onChange,
+  value,
+}: FieldProps<readonly Weekday[]>): ReactNode {
+  const { colors } = useTheme();
+
+  function toggleWeekday(toggled: Weekday): void {
+    onChange(
+      ALL_WEEKDAYS.filter((weekday) =>
+        weekday === toggled
+          ? !value.includes(weekday)
+          : value.includes(weekday),
+      ),
+    );
+  }
+
+  return (
+    <Stack gap="sm">
+      <AppText variant="bodyStrong">{label}</AppText>
+      <View aria-label={label} role="group" style={styles.days}>
+        {ALL_WEEKDAYS.map((weekday) => {
+          const isSelected = value.includes(weekday);
+          return (
+            <Touchable
+              aria-checked={isSelected}
+              key={weekday}
+              label={formatWeekday(weekday)}
+              onPress={() => toggleWeekday(weekday)}
+              role="checkbox"
+              style={[
+                styles.day,
+                {
+                  backgroundColor: isSelected
+                    ? colors.primary
+                    : colors.surfaceRaised,
+                },
+              ]}
+            >
+              <AppText
+                color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                variant="captionStrong"
+              >
+                {formatShortWeekday(weekday)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+      <FieldMessage isError={error !== undefined} message={error ?? hint} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: {
+    alignItems: 'center',
+    borderRadius: RADII.control,
+    flex: 1,
+    justifyContent: 'center',
+  },
+  days: { flexDirection: 'row', gap: 4 },
+});

@@ -1,0 +1,50 @@
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { OverlayContext, type OpenOverlay } from '@/context/OverlayContext';
+
+interface Overlay {
+  element: ReactNode;
+  id: number;
+}
+
+/**
+ * Draws sheets and dialogs in the app's own view tree. A native Modal is a
+ * separate window, which would stay in front of the lock screen.
+ */
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  const [overlays, setOverlays] = useState<Overlay[]>([]);
+  const nextIdRef = useRef(0);
+
+  const openOverlay = useCallback<OpenOverlay>((render) => {
+    const id = nextIdRef.current;
+    nextIdRef.current += 1;
+    const element = render(() =>
+      setOverlays((current) => current.filter((overlay) => overlay.id !== id)),
+    );
+    Keyboard.dismiss();
+    setOverlays((current) => [...current, { element, id }]);
+  }, []);
+
+  return (
+    <OverlayContext value={openOverlay}>
+      <View
+        aria-hidden={overlays.length > 0}
+        collapsable={false}
+        style={{ flex: 1 }}
+      >
+        {children}
+      </View>
+      {overlays.map(({ element, id }, index) => (
+        <View
+          aria-hidden={index < overlays.length - 1}
+          collapsable={false}
+          key={id}
+          style={StyleSheet.absoluteFill}
+        >
+          {element}
+        </View>
+      ))}
+    </OverlayContext>
+  );
+}

@@ -1,0 +1,3 @@
+export class FakeAuthenticator {
+  readonly name = 'Authenticator';
+}

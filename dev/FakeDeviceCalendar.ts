@@ -1,0 +1,3 @@
+export class FakeDeviceCalendar {
+  readonly name = 'DeviceCalendar';
+}

@@ -1,0 +1,3 @@
+export class FakeNetworkMonitor {
+  readonly name = 'NetworkMonitor';
+}

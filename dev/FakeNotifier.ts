@@ -1,0 +1,5 @@
+import type { FakeClock } from './FakeClock';
+
+export class FakeNotifier {
+  constructor(readonly clock: FakeClock) {}
+}

@@ -1,0 +1,3 @@
+export class FakePdfExporter {
+  onShare: (html: string) => void = () => undefined;
+}

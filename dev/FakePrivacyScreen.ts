@@ -1,0 +1,3 @@
+export class FakePrivacyScreen {
+  readonly name = 'PrivacyScreen';
+}

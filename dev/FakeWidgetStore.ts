@@ -1,0 +1,3 @@
+export class FakeWidgetStore {
+  readonly name = 'WidgetStore';
+}

@@ -1,0 +1,3 @@
+export function openPrintWindow(html: string): void {
+  window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+}

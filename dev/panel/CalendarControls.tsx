@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+import type { ControlsProps } from './controls';
+
+export const CalendarControls: (props: ControlsProps) => ReactNode = () => null;

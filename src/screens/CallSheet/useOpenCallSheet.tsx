@@ -1,0 +1,5 @@
+import type { LocalDate } from '@/domain/time/localDate';
+
+export function useOpenCallSheet(): (date: LocalDate) => void {
+  return () => undefined;
+}

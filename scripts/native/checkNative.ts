@@ -8,11 +8,13 @@ import { checkFonts } from './checkFonts';
 import { checkSyntax } from './checkSyntax';
 import { checkTurboModules } from './checkTurboModules';
 import { checkXcodeProject } from './checkXcodeProject';
+import { checkXml } from './checkXml';
 import { runCodegen } from './reactNativeCli';
 
 /** Each check takes the repository root and returns one message per problem. */
 const CHECKS = [
   checkSyntax,
+  checkXml,
   checkXcodeProject,
   checkAndroidResources,
   checkManifestClasses,

@@ -1,3 +1,60 @@
-import type { ReactNode } from 'react';
+import Lock from 'lucide-react-native/icons/lock';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
 
-export const ProgressScreen: () => ReactNode = () => null;
+import { Button } from '@/components/atoms/Button';
+import { SegmentedControl } from '@/components/molecules/SegmentedControl';
+import { TabScreen } from '@/components/templates/TabScreen';
+import { useAppSelector } from '@/hooks/store';
+import type { TabScreenProps } from '@/navigation/routes';
+import { selectIsPro } from '@/store/selectors';
+
+import { CalendarView } from './CalendarView';
+import { DashboardView } from './DashboardView';
+import { FreeView } from './FreeView';
+import { PRO_VIEWS, type ProView } from './proViews';
+
+export function ProgressScreen({
+  navigation,
+}: TabScreenProps<'Progress'>): ReactNode {
+  const isPro = useAppSelector(selectIsPro);
+  const [view, setView] = useState<ProView>('dashboard');
+
+  /** A purchase returns to this screen, which then shows `requestedView`. */
+  function openPaywall(requestedView: ProView): void {
+    setView(requestedView);
+    navigation.navigate('Paywall');
+  }
+
+  return (
+    <TabScreen
+      accessory={
+        <Button
+          compact
+          icon={isPro ? Share : Lock}
+          iconColor={isPro ? 'accent' : 'violet'}
+          label="Export"
+          onPress={() =>
+            isPro ? navigation.navigate('Export') : openPaywall('dashboard')
+          }
+          variant="tonal"
+        />
+      }
+      title="Progress"
+    >
+      {isPro ? (
+        <>
+          <SegmentedControl
+            label="View"
+            onChange={setView}
+            options={PRO_VIEWS}
+            value={view}
+          />
+          {view === 'dashboard' ? <DashboardView /> : <CalendarView />}
+        </>
+      ) : (
+        <FreeView onRequestView={openPaywall} />
+      )}
+    </TabScreen>
+  );
+}

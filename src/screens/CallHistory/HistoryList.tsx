@@ -1,0 +1,100 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import Phone from 'lucide-react-native/icons/phone';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SCREEN_GUTTER, SPACING } from '@/assets/theme/layout';
+import { AppText } from '@/components/atoms/AppText';
+import { FilterChips } from '@/components/molecules/ChipGroup';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { formatMonth } from '@/domain/format/dates';
+import {
+  buildHistoryItems,
+  type HistoryFilter,
+  type HistoryItem,
+} from '@/domain/progress/callHistory';
+import { CALL_OUTCOME_LABELS, CALL_OUTCOMES } from '@/domain/records/call';
+import { useAppSelector } from '@/hooks/store';
+import { selectLoggedDates } from '@/store/progress/selectors';
+import { selectCallsByDate, selectToday } from '@/store/selectors';
+
+import { useOpenCallSheet } from '../CallSheet/useOpenCallSheet';
+import { HistoryRow } from './HistoryRow';
+
+const FILTERS = ['all', ...CALL_OUTCOMES] as const;
+const FILTER_LABELS = { all: 'All', ...CALL_OUTCOME_LABELS };
+
+function renderItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {
+  return item.type === 'day' ? (
+    <HistoryRow date={item.key} />
+  ) : (
+    <AppText
+      color="onSurfaceVariant"
+      role="heading"
+      style={styles.month}
+      variant="overline"
+    >
+      {formatMonth(item.key)}
+    </AppText>
+  );
+}
+
+export function HistoryList(): ReactNode {
+  const openCallSheet = useOpenCallSheet();
+  const today = useAppSelector(selectToday);
+  const loggedDates = useAppSelector(selectLoggedDates);
+  const callsByDate = useAppSelector(selectCallsByDate);
+  const [filter, setFilter] = useState<HistoryFilter>('all');
+  const items = useMemo(
+    () => buildHistoryItems(loggedDates, callsByDate, filter),
+    [loggedDates, callsByDate, filter],
+  );
+
+  const emptyState =
+    filter === 'all' ? (
+      <EmptyState
+        action={{ label: 'Log call', onPress: () => openCallSheet(today) }}
+        icon={Phone}
+        message="Each call you log is listed here."
+        title="No calls yet"
+      />
+    ) : (
+      <EmptyState
+        action={{ label: 'Show all', onPress: () => setFilter('all') }}
+        icon={SearchX}
+        message={`No day is marked “${FILTER_LABELS[filter]}”.`}
+        title="Nothing here"
+      />
+    );
+
+  return (
+    <>
+      <View style={styles.filters}>
+        <FilterChips
+          getOptionLabel={(option) => FILTER_LABELS[option]}
+          label="Show"
+          onChange={setFilter}
+          options={FILTERS}
+          value={filter}
+        />
+      </View>
+      <FlashList
+        contentContainerStyle={styles.content}
+        data={items}
+        getItemType={(item) => item.type}
+        // Another filter is another list, which starts at its top.
+        key={filter}
+        keyExtractor={(item) => item.key}
+        ListEmptyComponent={emptyState}
+        renderItem={renderItem}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.xl, paddingHorizontal: SCREEN_GUTTER },
+  filters: { paddingBottom: SPACING.xs, paddingHorizontal: SCREEN_GUTTER },
+  month: { paddingBottom: SPACING.xs, paddingTop: SPACING.xl },
+});

@@ -17,7 +17,11 @@ export interface Billing {
   /** The store's subscription page. */
   getManagementUrl: () => string;
   getProducts: () => Promise<Product[]>;
+  /** The terms of use that apply to a purchase in this store. */
+  getTermsUrl: () => string;
+  /** Stays pending while the store's purchase sheet is open. */
   purchase: (productId: ProductId) => Promise<PurchaseResult>;
+  /** May show the store's sign-in sheet, and rejects if the user cancels it. */
   restore: () => Promise<Entitlement>;
   /** Calls `listener` when the store reports a change. */
   subscribe: (listener: () => void) => () => void;

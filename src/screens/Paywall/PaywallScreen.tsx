@@ -1,3 +1,104 @@
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-export const PaywallScreen: () => ReactNode = () => null;
+import { SCREEN_GUTTER, SPACING } from '@/assets/theme/layout';
+import { AppText } from '@/components/atoms/AppText';
+import { Button } from '@/components/atoms/Button';
+import { IconButton } from '@/components/atoms/IconButton';
+import { Logo } from '@/components/atoms/Logo';
+import { Row, Stack } from '@/components/atoms/Stack';
+import { ScreenFrame } from '@/components/templates/ScreenFrame';
+import { useServices } from '@/context/ServicesContext';
+import { useAppSelector } from '@/hooks/store';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
+import type { RootScreenProps } from '@/navigation/routes';
+import { selectEntitlement } from '@/store/billing/entitlement';
+
+import { CheckoutNotice } from './CheckoutNotice';
+import { CurrentPlanCard } from './CurrentPlanCard';
+import { FeatureList } from './FeatureList';
+import { Offers } from './Offers';
+import { useCheckout } from './useCheckout';
+import { useCloseOnUpgrade } from './useCloseOnUpgrade';
+
+export function PaywallScreen({
+  navigation,
+}: RootScreenProps<'Paywall'>): ReactNode {
+  const { billing } = useServices();
+  const openUrl = useOpenUrl();
+  const entitlement = useAppSelector(selectEntitlement);
+  const checkout = useCheckout();
+  useCloseOnUpgrade(entitlement);
+
+  return (
+    <ScreenFrame
+      header={
+        <Row style={styles.header}>
+          <Logo size={44} />
+          <AppText role="heading" style={styles.title} variant="headline">
+            Daykeep Pro
+          </AppText>
+          <IconButton
+            icon={X}
+            label="Close"
+            onPress={() => navigation.goBack()}
+          />
+        </Row>
+      }
+    >
+      {entitlement === 'none' ? (
+        <AppText color="onSurfaceVariant">
+          Logging and reminders are always free.
+        </AppText>
+      ) : (
+        <CurrentPlanCard
+          onManage={() =>
+            openUrl(billing.getManagementUrl(), 'Could not open the store')
+          }
+          productId={entitlement}
+        />
+      )}
+      <FeatureList />
+      {entitlement === 'lifetime' ? (
+        <CheckoutNotice status={checkout.status} />
+      ) : (
+        <Offers checkout={checkout} isSubscriber={entitlement === 'annual'} />
+      )}
+      <Stack style={styles.links}>
+        <Button
+          busy={checkout.status === 'restoring'}
+          disabled={checkout.isBusy}
+          label="Restore purchase"
+          onPress={checkout.restore}
+          variant="text"
+        />
+        <Row style={styles.legalLinks} wrap>
+          <Button
+            label="Terms of use"
+            onPress={() =>
+              openUrl(billing.getTermsUrl(), 'Could not open the terms of use')
+            }
+            variant="text"
+          />
+          <Button
+            label="Privacy notice"
+            onPress={() => navigation.navigate('DataNotice')}
+            variant="text"
+          />
+        </Row>
+      </Stack>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingLeft: SCREEN_GUTTER,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+  legalLinks: { columnGap: SPACING.xxl, justifyContent: 'center', rowGap: 0 },
+  links: { marginTop: 'auto' },
+  title: { flex: 1 },
+});

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import type { Entitlement } from '@/domain/records/settings';
 import type { Billing, Product, ProductId } from '@/services/Billing';
+import { withStoreTimeout } from '@/services/storeTimeout';
 
 import NativeBilling, { type StoreOffer } from './specs/NativeBilling';
 
@@ -12,6 +13,9 @@ const STORE_PRODUCT_IDS: Record<ProductId, string> = {
 };
 const APP_STORE_MANAGEMENT_URL = 'https://apps.apple.com/account/subscriptions';
 const GOOGLE_PLAY_MANAGEMENT_URL = `https://play.google.com/store/account/subscriptions?sku=${STORE_PRODUCT_IDS.annual}&package=com.daykeep.app`;
+const APP_STORE_TERMS_URL =
+  'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/';
+const GOOGLE_PLAY_TERMS_URL = 'https://play.google.com/about/play-terms/';
 
 /** Prefers a free trial. The paywall and the purchase use the same offer. */
 async function selectOffer(productId: ProductId): Promise<StoreOffer> {
@@ -53,8 +57,11 @@ export function createNativeBilling(): Billing {
         : GOOGLE_PLAY_MANAGEMENT_URL,
     getProducts: () =>
       Promise.all([getProduct('annual'), getProduct('lifetime')]),
+    getTermsUrl: () =>
+      Platform.OS === 'ios' ? APP_STORE_TERMS_URL : GOOGLE_PLAY_TERMS_URL,
     purchase: async (productId) => {
-      const { token } = await selectOffer(productId);
+      // The offer query has a timeout; the purchase sheet has none.
+      const { token } = await withStoreTimeout(selectOffer(productId));
       return NativeBilling.purchase(STORE_PRODUCT_IDS[productId], token);
     },
     restore: async () => {

@@ -5,7 +5,11 @@ import { findNextDeadline, getUpcomingEvents } from '@/domain/events/upcoming';
 import { sumHours, type HoursProgress } from '@/domain/progress/hours';
 import { getCategoryBalances } from '@/domain/progress/payments';
 import { getTermProgress } from '@/domain/progress/term';
-import type { CallsByDate, PendingTest } from '@/domain/records/call';
+import type {
+  CallsByDate,
+  ColorCall,
+  PendingTest,
+} from '@/domain/records/call';
 import type { Condition } from '@/domain/records/condition';
 import type { EventRecord } from '@/domain/records/event';
 import type { Payment } from '@/domain/records/payment';
@@ -33,6 +37,15 @@ export const selectCallsByDate = (state: RootState): CallsByDate =>
   state.calls.byDate;
 export const selectPendingTests = (state: RootState): PendingTest[] =>
   state.calls.pendingTests;
+export const selectCall = (
+  state: RootState,
+  date: LocalDate,
+): ColorCall | undefined => state.calls.byDate[date];
+export const selectPendingTest = (
+  state: RootState,
+  date: LocalDate,
+): PendingTest | undefined =>
+  state.calls.pendingTests.find(({ callDate }) => callDate === date);
 export const selectEvents = (state: RootState): EventRecord[] =>
   state.events.items;
 export const selectServiceEntries = (state: RootState): ServiceEntry[] =>

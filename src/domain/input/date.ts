@@ -80,13 +80,17 @@ export function parseDate(input: string): ParseResult<LocalDate> {
     : rejectInput(`${formatMonth(getMonth(date))} has days 1 to ${dayCount}.`);
 }
 
-/** For a record of something that has happened: today or earlier. */
+/**
+ * For a record of something that has happened: today or earlier. `storedDate`
+ * stays valid, since a zone change can put today before it.
+ */
 export function parsePastDate(
   input: string,
   today: LocalDate,
+  storedDate?: LocalDate,
 ): ParseResult<LocalDate> {
   const date = parseDate(input);
-  return date.isValid && date.value > today
+  return date.isValid && date.value > today && date.value !== storedDate
     ? rejectInput('This date is in the future. Use today or earlier.')
     : date;
 }

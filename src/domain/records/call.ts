@@ -19,6 +19,14 @@ export const CALL_OUTCOME_LABELS: Record<CallOutcome, string> = {
   tested: 'Tested',
 };
 
+/** "Not called" alone can be read as "I did not call". */
+export const CALL_OUTCOME_CAPTIONS: Record<CallOutcome, string> = {
+  excused: 'Approved in advance',
+  missed: 'I missed a call or test',
+  notCalled: 'No test today',
+  tested: 'I gave a sample',
+};
+
 /** The date is the id: there is at most one call a day. */
 export const colorCallSchema = z.object({
   calledAt: timeSchema.nullable(),
@@ -33,6 +41,8 @@ export const pendingTestSchema = z.object({
   callDate: dateSchema,
   createdAt: dateTimeSchema,
   dueAt: dateTimeSchema,
+  /** Becomes the note of the call that ends the pending test. */
+  note: notesSchema.nullish(),
 });
 
 export type ColorCall = z.infer<typeof colorCallSchema>;

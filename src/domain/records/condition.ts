@@ -10,3 +10,15 @@ export const conditionSchema = z.object({
 });
 
 export type Condition = z.infer<typeof conditionSchema>;
+
+export function createConditions(
+  texts: readonly string[],
+  idPrefix: string,
+  tracked: boolean,
+): Condition[] {
+  return texts.map((text, index) => ({
+    id: `${idPrefix}-${index}`,
+    text,
+    tracked,
+  }));
+}

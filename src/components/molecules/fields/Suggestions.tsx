@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { SPACING } from '@/assets/theme/layout';
 
@@ -13,7 +13,12 @@ interface Props {
 export function Suggestions({ onSelect, suggestions }: Props): ReactNode {
   return (
     suggestions.length > 0 && (
-      <View style={styles.chips}>
+      <ScrollView
+        contentContainerStyle={{ gap: SPACING.sm }}
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+      >
         {suggestions.map((suggestion) => (
           <Chip
             key={suggestion}
@@ -21,11 +26,7 @@ export function Suggestions({ onSelect, suggestions }: Props): ReactNode {
             onPress={() => onSelect(suggestion)}
           />
         ))}
-      </View>
+      </ScrollView>
     )
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
-});

@@ -113,6 +113,8 @@ export function TextField({
           {...inputProps}
           style={[
             styles.input,
+            icon && styles.afterIcon,
+            Boolean(trailing) && styles.beforeTrailing,
             inputProps.multiline && styles.multiline,
             { color: colors.onSurface },
           ]}
@@ -127,6 +129,8 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
+  afterIcon: { paddingLeft: SPACING.sm },
+  beforeTrailing: { paddingRight: 0 },
   field: { gap: 6 },
   frame: {
     alignItems: 'center',
@@ -141,8 +145,9 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: 48,
     minWidth: 0,
+    outlineStyle: 'solid',
     outlineWidth: 0,
-    paddingLeft: 2,
+    paddingLeft: 0,
     paddingRight: SPACING.sm,
     paddingVertical: SPACING.md,
   },

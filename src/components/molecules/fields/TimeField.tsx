@@ -38,7 +38,7 @@ export function TimeField({
     <TextField
       {...fieldProps}
       autoCorrect={false}
-      icon={ClockIcon}
+      icon={uses24HourClock ? ClockIcon : undefined}
       keyboardType={SEPARATOR_KEYBOARD}
       mask={createTimeMask}
       onBlur={() => onChange(canonicalInput)}
@@ -46,7 +46,7 @@ export function TimeField({
       placeholder={uses24HourClock ? 'hh:mm' : 'h:mm'}
       trailing={
         !uses24HourClock && (
-          <View style={{ width: 112 }}>
+          <View style={{ width: 92 }}>
             <SegmentedControl
               label={`${fieldProps.label}, AM or PM`}
               onChange={changeMeridiem}

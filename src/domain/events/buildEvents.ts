@@ -1,0 +1,62 @@
+import type { EventRecord } from '../records/event';
+import type { Clock } from '../time/clock';
+import { createDateTime } from '../time/localDateTime';
+import type { EventDraft } from './eventForm';
+
+interface BuildContext {
+  clock: Clock;
+  /** Every new id starts with this, so saving a draft twice adds nothing. */
+  idPrefix: string;
+  original: EventRecord | undefined;
+}
+
+/** The edited event first, then its new occurrences and its replacement. */
+export function buildEvents(
+  draft: EventDraft,
+  { clock, idPrefix, original }: BuildContext,
+): [EventRecord, ...EventRecord[]] {
+  const startsAt = createDateTime(draft.date, draft.time);
+  const newSeriesId = draft.frequency === null ? null : idPrefix;
+  const event: EventRecord = {
+    addToCalendar: draft.addToCalendar,
+    awaitsNewDate: draft.awaitsNewDate,
+    createdAt: original?.createdAt ?? clock.now,
+    frequency: draft.frequency ?? original?.frequency ?? null,
+    id: original?.id ?? idPrefix,
+    kind: draft.kind,
+    location: draft.location,
+    notes: draft.notes,
+    remind: draft.remind,
+    seriesId: original?.seriesId ?? newSeriesId,
+    startsAt,
+    status: draft.status,
+    timeZone:
+      original?.startsAt === startsAt ? original.timeZone : clock.timeZone,
+    title: draft.title,
+  };
+  const scheduledCopy: EventRecord = {
+    ...event,
+    awaitsNewDate: false,
+    createdAt: clock.now,
+    status: 'scheduled',
+    timeZone: clock.timeZone,
+  };
+
+  const addedEvents = draft.repeatDates.map((date, index): EventRecord => ({
+    ...scheduledCopy,
+    id: `${idPrefix}-${index + 1}`,
+    notes: null,
+    startsAt: createDateTime(date, draft.time),
+  }));
+  if (draft.newDate !== null && draft.newTime !== null) {
+    addedEvents.push({
+      ...scheduledCopy,
+      frequency: null,
+      id: `${idPrefix}-rescheduled`,
+      remind: true,
+      seriesId: null,
+      startsAt: createDateTime(draft.newDate, draft.newTime),
+    });
+  }
+  return [event, ...addedEvents];
+}

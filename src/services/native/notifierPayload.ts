@@ -42,7 +42,10 @@ const REPEAT_FREQUENCIES = {
 /** On Android, notifee parses the title and the body as HTML. */
 function encodeText(text: string): string {
   return Platform.OS === 'android'
-    ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;')
+    ? text
+        .replaceAll('&', '&amp;')
+        .replaceAll('<', '&lt;')
+        .replaceAll('>', '&gt;')
     : text;
 }
 

@@ -1,3 +1,9 @@
-export class FakePrivacyScreen {
-  readonly name = 'PrivacyScreen';
+import type { PrivacyScreen } from '@/services/PrivacyScreen';
+
+export class FakePrivacyScreen implements PrivacyScreen {
+  isEnabled = false;
+
+  setEnabled = (enabled: boolean): void => {
+    this.isEnabled = enabled;
+  };
 }

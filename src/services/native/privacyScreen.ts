@@ -1,5 +1,6 @@
 import type { PrivacyScreen } from '../PrivacyScreen';
+import NativePrivacyScreen from './specs/NativePrivacyScreen';
 
 export function createNativePrivacyScreen(): PrivacyScreen {
-  return {};
+  return { setEnabled: (enabled) => NativePrivacyScreen.setEnabled(enabled) };
 }

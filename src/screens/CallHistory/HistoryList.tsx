@@ -14,7 +14,7 @@ import {
   type HistoryFilter,
   type HistoryItem,
 } from '@/domain/progress/callHistory';
-import { CALL_OUTCOME_LABELS, CALL_OUTCOMES } from '@/domain/records/call';
+import { CALL_OUTCOME_LABELS } from '@/domain/records/call';
 import { useAppSelector } from '@/hooks/store';
 import { selectLoggedDates } from '@/store/progress/selectors';
 import { selectCallsByDate, selectToday } from '@/store/selectors';
@@ -22,7 +22,7 @@ import { selectCallsByDate, selectToday } from '@/store/selectors';
 import { useOpenCallSheet } from '../CallSheet/useOpenCallSheet';
 import { HistoryRow } from './HistoryRow';
 
-const FILTERS = ['all', ...CALL_OUTCOMES] as const;
+const FILTERS = ['all', 'tested', 'missed', 'excused', 'notCalled'] as const;
 const FILTER_LABELS = { all: 'All', ...CALL_OUTCOME_LABELS };
 
 function renderItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {

@@ -27,6 +27,7 @@ export function CalendarDay({ date, onPress, today }: Props): ReactNode {
   return (
     <Touchable
       disabled={isFuture}
+      hitSlop={2}
       label={
         isFuture ? formatLongDate(date) : `${formatLongDate(date)}, ${label}`
       }

@@ -40,7 +40,9 @@ function StreakCard({ count, glyph, label, rule }: Props): ReactNode {
         </AppText>
         <IconBadge {...glyph} />
       </Row>
-      <AppText variant="captionStrong">{label}</AppText>
+      <AppText style={{ marginRight: -SPACING.sm }} variant="captionStrong">
+        {label}
+      </AppText>
       <AppText color="onSurfaceVariant" variant="caption">
         {rule}
       </AppText>

@@ -37,7 +37,7 @@ export function TermCard(): ReactNode {
     <Card>
       <Row gap="lg" wrap>
         <ProgressRing label="Term" percent={term.percent} />
-        <Stack style={{ flexBasis: 130, flexGrow: 1 }}>
+        <Stack style={{ flexShrink: 1 }}>
           <AppText color="onSurfaceVariant" role="heading" variant="overline">
             {`${type === null ? 'Your' : SUPERVISION_TYPE_LABELS[type]} term`}
           </AppText>

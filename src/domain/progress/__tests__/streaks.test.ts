@@ -175,7 +175,12 @@ describe('countCheckInStreak', () => {
   }
 
   test('a missed meeting restarts the streak', () => {
-    const meetings = buildMeetings('attended', 'attended', 'missed', 'attended');
+    const meetings = buildMeetings(
+      'attended',
+      'attended',
+      'missed',
+      'attended',
+    );
     expect(countCheckInStreak(meetings)).toBe(1);
   });
 

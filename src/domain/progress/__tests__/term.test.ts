@@ -9,10 +9,18 @@ test.each([
   ['2025-12-30', 100, 2],
   ['2026-01-01', 100, 0],
   ['2026-06-01', 100, 0],
-])('on %s the term is at %i percent with %i days left', (today, percent, daysLeft) => {
-  expect(getTermProgress(DATES, today)).toMatchObject({ daysLeft, percent });
-});
+])(
+  'on %s the term is at %i percent with %i days left',
+  (today, percent, daysLeft) => {
+    expect(getTermProgress(DATES, today)).toMatchObject({ daysLeft, percent });
+  },
+);
 
-test.each(['startDate', 'endDate'])('the progress is null without %s', (field) => {
-  expect(getTermProgress({ ...DATES, [field]: null }, '2025-01-01')).toBeNull();
-});
+test.each(['startDate', 'endDate'])(
+  'the progress is null without %s',
+  (field) => {
+    expect(
+      getTermProgress({ ...DATES, [field]: null }, '2025-01-01'),
+    ).toBeNull();
+  },
+);

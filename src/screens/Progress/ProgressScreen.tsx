@@ -40,6 +40,8 @@ export function ProgressScreen({
           variant="tonal"
         />
       }
+      // A purchase or an expiry replaces the content, so the scroll offset resets.
+      key={isPro ? 'pro' : 'free'}
       title="Progress"
     >
       {isPro ? (

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { SPACING } from '@/assets/theme/layout';
 import { AppText } from '@/components/atoms/AppText';
@@ -17,6 +18,9 @@ import {
 
 import { STREAK_GLYPH } from './proViews';
 
+/** The two cards stack where they would be narrower than this. */
+const MIN_CARD_WIDTH = 150;
+
 interface Props {
   count: number;
   glyph: Glyph;
@@ -26,13 +30,14 @@ interface Props {
 }
 
 function StreakCard({ count, glyph, label, rule }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const figure = formatNumber(count);
   return (
     <Card
       accessible
       aria-label={`${label}: ${figure}. ${rule}`}
       role="summary"
-      style={{ flexBasis: 160, flexGrow: 1, gap: SPACING.xs }}
+      style={{ flexBasis: MIN_CARD_WIDTH * fontScale, flexGrow: 1, flexShrink: 1, gap: SPACING.xs }}
     >
       <Row gap="xs" spread>
         <AppText variant={count < 1000 ? 'display' : 'headline'}>

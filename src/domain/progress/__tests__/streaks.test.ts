@@ -63,6 +63,12 @@ function countModelStreak(
   return streak;
 }
 
+  function buildMeetings(...statuses: EventStatus[]) {
+    return statuses.map((status) =>
+      buildEvent({ kind: 'officerMeeting', status }),
+    );
+  }
+
 describe('countTestedStreak', () => {
   test.each([
     ['TTET', 3],
@@ -168,12 +174,6 @@ describe('countTestedStreak', () => {
 });
 
 describe('countCheckInStreak', () => {
-  function buildMeetings(...statuses: EventStatus[]) {
-    return statuses.map((status) =>
-      buildEvent({ kind: 'officerMeeting', status }),
-    );
-  }
-
   test('a missed meeting restarts the streak', () => {
     const meetings = buildMeetings(
       'attended',

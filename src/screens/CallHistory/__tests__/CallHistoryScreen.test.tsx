@@ -16,10 +16,10 @@ const CALLS = [
 ];
 
 async function openHistory(device: TestDevice = { calls: CALLS }) {
-  const services = await renderApp({ entitlement: 'annual', ...device });
+  const { billing } = await renderApp({ entitlement: 'annual', ...device });
   await openTab('Progress');
   await pressButton('Full call history');
-  return services;
+  return { billing };
 }
 
 function getRowNames() {

@@ -17,9 +17,9 @@ const OWED_CENTS = {
 };
 
 async function openProgress(device?: TestDevice) {
-  const services = await renderApp(device);
+  const { billing } = await renderApp(device);
   await openTab('Progress');
-  return services;
+  return { billing };
 }
 
 test('a profile without dates shows a prompt instead of the term ring', async () => {

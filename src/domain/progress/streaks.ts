@@ -12,9 +12,6 @@ export const MAX_GAP_LENGTH = 3;
  * The days with outcome tested or not called, from `today` back to the last
  * missed day or gap longer than `MAX_GAP_LENGTH`. An excused day or a pending
  * test adds nothing but ends a gap. An unlogged `today` is no part of a gap.
- *
- * The loop always ends: before the first call and the first weekday change,
- * every day is an unlogged call day.
  */
 export function countTestedStreak(
   callsByDate: CallsByDate,
@@ -23,19 +20,23 @@ export function countTestedStreak(
   today: LocalDate,
 ): number {
   const pendingDates = new Set(pendingTests.map(({ callDate }) => callDate));
+  // Without call weekdays no gap occurs, so the earliest call ends the loop.
+  let unvisitedCallCount = Object.keys(callsByDate).length;
   let streak = 0;
   let gapLength = 0;
   let weekday = getWeekday(today);
-  for (let month = getMonth(today); ; month = shiftMonth(month, -1)) {
+  let month = getMonth(today);
+  while (unvisitedCallCount > 0) {
     for (const date of listMonthDates(month).reverse()) {
       if (date > today) {
         continue;
       }
       const outcome = callsByDate[date]?.outcome;
-      if (outcome === 'notCalled' || outcome === 'tested') {
-        streak += 1;
+      if (outcome !== undefined) {
+        unvisitedCallCount -= 1;
+        streak += outcome === 'notCalled' || outcome === 'tested' ? 1 : 0;
         gapLength = 0;
-      } else if (outcome === 'excused' || pendingDates.has(date)) {
+      } else if (pendingDates.has(date)) {
         gapLength = 0;
       } else if (
         date !== today &&
@@ -48,7 +49,9 @@ export function countTestedStreak(
       }
       weekday = (weekday + 6) % 7;
     }
+    month = shiftMonth(month, -1);
   }
+  return streak;
 }
 
 /** The attended officer meetings in `pastEvents` since the last missed one. */

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_GUTTER, SPACING } from '@/assets/theme/layout';
 import { AppText } from '@/components/atoms/AppText';
+import { CardSegment } from '@/components/molecules/CardSegment';
 import { FilterChips } from '@/components/molecules/ChipGroup';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { formatMonth } from '@/domain/format/dates';
@@ -16,29 +17,14 @@ import {
 } from '@/domain/progress/callHistory';
 import { CALL_OUTCOME_LABELS } from '@/domain/records/call';
 import { useAppSelector } from '@/hooks/store';
+import { useOpenCallSheet } from '@/screens/CallSheet/useOpenCallSheet';
 import { selectLoggedDates } from '@/store/progress/selectors';
 import { selectCallsByDate, selectToday } from '@/store/selectors';
 
-import { useOpenCallSheet } from '../CallSheet/useOpenCallSheet';
 import { HistoryRow } from './HistoryRow';
 
 const FILTERS = ['all', 'tested', 'missed', 'excused', 'notCalled'] as const;
 const FILTER_LABELS = { all: 'All', ...CALL_OUTCOME_LABELS };
-
-function renderItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {
-  return item.type === 'day' ? (
-    <HistoryRow date={item.key} />
-  ) : (
-    <AppText
-      color="onSurfaceVariant"
-      role="heading"
-      style={styles.month}
-      variant="overline"
-    >
-      {formatMonth(item.key)}
-    </AppText>
-  );
-}
 
 export function HistoryList(): ReactNode {
   const openCallSheet = useOpenCallSheet();
@@ -50,6 +36,29 @@ export function HistoryList(): ReactNode {
     () => buildHistoryItems(loggedDates, callsByDate, filter),
     [loggedDates, callsByDate, filter],
   );
+
+  function renderItem({
+    index,
+    item,
+  }: ListRenderItemInfo<HistoryItem>): ReactElement {
+    return item.type === 'day' ? (
+      <CardSegment
+        isFirst={items[index - 1]?.type !== 'day'}
+        isLast={items[index + 1]?.type !== 'day'}
+      >
+        <HistoryRow date={item.key} />
+      </CardSegment>
+    ) : (
+      <AppText
+        color="onSurfaceVariant"
+        role="heading"
+        style={styles.month}
+        variant="overline"
+      >
+        {formatMonth(item.key)}
+      </AppText>
+    );
+  }
 
   const emptyState =
     filter === 'all' ? (
@@ -96,5 +105,5 @@ export function HistoryList(): ReactNode {
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.xl, paddingHorizontal: SCREEN_GUTTER },
   filters: { paddingBottom: SPACING.xs, paddingHorizontal: SCREEN_GUTTER },
-  month: { paddingBottom: SPACING.xs, paddingTop: SPACING.xl },
+  month: { paddingVertical: SPACING.md },
 });

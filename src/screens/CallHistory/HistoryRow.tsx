@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { Divider } from '@/components/atoms/Divider';
 import { ListRow } from '@/components/molecules/ListRow';
 import { formatLongDate } from '@/domain/format/dates';
 import { formatTime } from '@/domain/format/times';
 import type { LocalDate } from '@/domain/time/localDate';
 import { useAppSelector } from '@/hooks/store';
+import { useCallDay } from '@/hooks/useCallDay';
+import { useOpenCallSheet } from '@/screens/CallSheet/useOpenCallSheet';
 import { selectUses24HourClock } from '@/store/selectors';
-
-import { useOpenCallSheet } from '../CallSheet/useOpenCallSheet';
-import { useCallDay } from '../Progress/useCallDay';
 
 const MAX_NOTE_PREVIEW_LENGTH = 80;
 
@@ -30,14 +28,11 @@ export function HistoryRow({ date }: { date: LocalDate }): ReactNode {
     call?.note && formatNotePreview(call.note),
   ];
   return (
-    <>
-      <ListRow
-        caption={details.filter(Boolean).join(' · ')}
-        glyph={glyph}
-        onPress={() => openCallSheet(date)}
-        title={formatLongDate(date)}
-      />
-      <Divider />
-    </>
+    <ListRow
+      caption={details.filter(Boolean).join(' · ')}
+      glyph={glyph}
+      onPress={() => openCallSheet(date)}
+      title={formatLongDate(date)}
+    />
   );
 }

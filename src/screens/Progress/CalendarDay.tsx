@@ -9,8 +9,7 @@ import { Touchable } from '@/components/atoms/Touchable';
 import { useTheme } from '@/context/ThemeContext';
 import { formatLongDate } from '@/domain/format/dates';
 import { getDateParts, type LocalDate } from '@/domain/time/localDate';
-
-import { useCallDay } from './useCallDay';
+import { useCallDay } from '@/hooks/useCallDay';
 
 const GLYPH_SIZE = 14;
 

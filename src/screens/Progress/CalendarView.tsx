@@ -9,13 +9,13 @@ import { formatMonth } from '@/domain/format/dates';
 import { countOutcomes, getMonthCalls } from '@/domain/progress/callCounts';
 import { getMonth, type LocalMonth } from '@/domain/time/localDate';
 import { useAppSelector } from '@/hooks/store';
+import { useOpenCallSheet } from '@/screens/CallSheet/useOpenCallSheet';
 import {
   selectCallsByDate,
   selectPendingTests,
   selectToday,
 } from '@/store/selectors';
 
-import { useOpenCallSheet } from '../CallSheet/useOpenCallSheet';
 import { CalendarDay } from './CalendarDay';
 import { OutcomeTotals } from './OutcomeTotals';
 import { SummaryCard } from './SummaryCard';

@@ -19,12 +19,12 @@ const TRACK_TITLES: Record<EventKind, string> = {
   treatment: 'Treatment',
 };
 
-/** "12 attended · 1 missed · 2 not marked", without the zero counts. */
+/** "12 attended · 1 missed · 2 not answered", without the zero counts. */
 function formatAttendance(track: EventTrack): string {
   const counts = [
     [track.attendedCount, getStatusLabel('attended', track.kind).toLowerCase()],
     [track.missedCount, 'missed'],
-    [track.unansweredCount, 'not marked'],
+    [track.unansweredCount, 'not answered'],
   ] as const;
   return (
     counts

@@ -8,8 +8,7 @@ import { CALL_OUTCOME_GLYPHS, PENDING_TEST_GLYPH } from '@/components/glyphs';
 import { formatNumber } from '@/domain/format/numbers';
 import type { OutcomeCounts } from '@/domain/progress/callCounts';
 import { CALL_OUTCOME_LABELS, CALL_OUTCOMES } from '@/domain/records/call';
-
-import { PENDING_TEST_LABEL } from './useCallDay';
+import { PENDING_TEST_LABEL } from '@/hooks/useCallDay';
 
 interface TotalProps {
   count: number;

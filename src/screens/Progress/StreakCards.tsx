@@ -37,7 +37,12 @@ function StreakCard({ count, glyph, label, rule }: Props): ReactNode {
       accessible
       aria-label={`${label}: ${figure}. ${rule}`}
       role="summary"
-      style={{ flexBasis: MIN_CARD_WIDTH * fontScale, flexGrow: 1, flexShrink: 1, gap: SPACING.xs }}
+      style={{
+        flexBasis: MIN_CARD_WIDTH * fontScale,
+        flexGrow: 1,
+        flexShrink: 1,
+        gap: SPACING.xs,
+      }}
     >
       <Row gap="xs" spread>
         <AppText variant={count < 1000 ? 'display' : 'headline'}>

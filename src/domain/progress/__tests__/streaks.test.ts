@@ -63,11 +63,11 @@ function countModelStreak(
   return streak;
 }
 
-  function buildMeetings(...statuses: EventStatus[]) {
-    return statuses.map((status) =>
-      buildEvent({ kind: 'officerMeeting', status }),
-    );
-  }
+function buildMeetings(...statuses: EventStatus[]) {
+  return statuses.map((status) =>
+    buildEvent({ kind: 'officerMeeting', status }),
+  );
+}
 
 describe('countTestedStreak', () => {
   test.each([

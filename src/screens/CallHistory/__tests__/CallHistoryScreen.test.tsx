@@ -41,7 +41,7 @@ test('calls and pending tests are listed latest first', async () => {
   });
   expect(getRowNames()).toEqual([
     'Monday, January 4, Missed',
-    'Saturday, January 2, Test pending',
+    'Saturday, January 2, Test due',
     'Thursday, December 31, Tested · 6:15 AM',
   ]);
 });

@@ -37,8 +37,17 @@ test('a day with a pending test is marked and counted as pending', async () => {
       },
     ],
   });
-  expect(getButton('Monday, January 11, Test pending')).toBeVisible();
-  expect(screen.getByText('1 Test pending')).toBeVisible();
+  expect(getButton('Monday, January 11, Test due')).toBeVisible();
+  expect(screen.getByText('1 Test due')).toBeVisible();
+});
+
+test('a day outside the call weekdays is not reported as unlogged', async () => {
+  await openCalendar({
+    profile: {
+      callWeekdaysChanges: [{ effectiveDate: '2027-01-01', weekdays: [1, 3] }],
+    },
+  });
+  expect(getButton('Tuesday, January 5, No call')).toBeVisible();
 });
 
 test('future days and the next month are disabled', async () => {

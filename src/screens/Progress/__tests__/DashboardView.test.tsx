@@ -59,7 +59,9 @@ test('an event track shows its attendance and its next date', async () => {
     ],
   });
   expect(
-    screen.getByText('1 attended · 1 not marked\nNext: Fri, Jan 22 · 2:00 PM'),
+    screen.getByText(
+      '1 attended · 1 not answered\nNext: Fri, Jan 22 · 2:00 PM',
+    ),
   ).toBeVisible();
 });
 

@@ -17,6 +17,13 @@ export const UNAVAILABLE_NOTICE: NoticeProps = {
   title: 'Store unavailable, try later',
 };
 
+/** The store also rejects a restore when the user cancels its sign-in. */
+export const RESTORE_FAILED_NOTICE: NoticeProps = {
+  ...UNAVAILABLE_NOTICE,
+  message:
+    'To restore, be online and sign in to the store. Your plan has not changed.',
+};
+
 const PENDING_NOTICE: NoticeProps = {
   icon: Clock,
   message:
@@ -43,12 +50,7 @@ const STATUS_NOTICES: Partial<Record<CheckoutStatus, NoticeProps>> = {
     icon: CircleCheck,
     title: 'Your plan is up to date',
   },
-  // The store also rejects when the user cancels its sign-in.
-  restoreFailed: {
-    ...UNAVAILABLE_NOTICE,
-    message:
-      'To restore, be online and sign in to the store. Your plan has not changed.',
-  },
+  restoreFailed: RESTORE_FAILED_NOTICE,
   unavailable: UNAVAILABLE_NOTICE,
 };
 

@@ -9,7 +9,11 @@ import { Notice } from '@/components/molecules/Notice';
 import { useTheme } from '@/context/ThemeContext';
 import type { ProductId } from '@/services/Billing';
 
-import { CheckoutNotice, UNAVAILABLE_NOTICE } from './CheckoutNotice';
+import {
+  CheckoutNotice,
+  RESTORE_FAILED_NOTICE,
+  UNAVAILABLE_NOTICE,
+} from './CheckoutNotice';
 import { PlanOption } from './PlanOption';
 import { getPlanText } from './planText';
 import type { Checkout } from './useCheckout';
@@ -46,13 +50,15 @@ export function Offers({ checkout, isSubscriber }: Props): ReactNode {
     );
   }
   if (products === 'unavailable') {
+    // A failed restore has the same title, so the two share one notice.
+    const isRestoreFailed = status === 'restoreFailed';
     return (
       <>
         <Notice
-          {...UNAVAILABLE_NOTICE}
+          {...(isRestoreFailed ? RESTORE_FAILED_NOTICE : UNAVAILABLE_NOTICE)}
           action={{ label: 'Try again', onPress: reloadProducts }}
         />
-        {status !== 'restoreFailed' && <CheckoutNotice status={status} />}
+        {!isRestoreFailed && <CheckoutNotice status={status} />}
       </>
     );
   }

@@ -8,6 +8,8 @@ import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
 import { Logo } from '@/components/atoms/Logo';
 import { Row, Stack } from '@/components/atoms/Stack';
+import { useShowDialog } from '@/components/organisms/Dialog';
+import { showToast } from '@/components/organisms/Toast';
 import { ScreenFrame } from '@/components/templates/ScreenFrame';
 import { useServices } from '@/context/ServicesContext';
 import { useAppSelector } from '@/hooks/store';
@@ -20,7 +22,14 @@ import { CurrentPlanCard } from './CurrentPlanCard';
 import { FeatureList } from './FeatureList';
 import { Offers } from './Offers';
 import { useCheckout } from './useCheckout';
-import { useCloseOnUpgrade } from './useCloseOnUpgrade';
+import { useOnUpgrade } from './useOnUpgrade';
+
+const CANCEL_ANNUAL_DIALOG = {
+  actions: [{ label: 'Manage subscription', value: true }],
+  cancelLabel: 'Later',
+  message: 'Your annual plan keeps renewing until you cancel it in the store.',
+  title: 'You have the lifetime plan',
+};
 
 export function PaywallScreen({
   navigation,
@@ -29,7 +38,20 @@ export function PaywallScreen({
   const openUrl = useOpenUrl();
   const entitlement = useAppSelector(selectEntitlement);
   const checkout = useCheckout();
-  useCloseOnUpgrade(entitlement);
+  const showDialog = useShowDialog();
+
+  function openManagementPage(): Promise<void> {
+    return openUrl(billing.getManagementUrl(), 'Could not open the store');
+  }
+
+  useOnUpgrade(entitlement, async (previousEntitlement) => {
+    navigation.goBack();
+    if (previousEntitlement === 'none') {
+      showToast('Daykeep Pro is on');
+    } else if (await showDialog(CANCEL_ANNUAL_DIALOG)) {
+      await openManagementPage();
+    }
+  });
 
   return (
     <ScreenFrame
@@ -53,9 +75,7 @@ export function PaywallScreen({
         </AppText>
       ) : (
         <CurrentPlanCard
-          onManage={() =>
-            openUrl(billing.getManagementUrl(), 'Could not open the store')
-          }
+          onManage={openManagementPage}
           productId={entitlement}
         />
       )}

@@ -1,0 +1,228 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  chooseOption,
+  pressButton,
+  renderApp,
+  runAndSettle,
+} from '../../../../test/renderApp';
+import {
+  getEntitlement,
+  isPaywallOpen,
+  openPaywall,
+  UNAVAILABLE_TITLE,
+} from './paywallDriver';
+
+async function renderPaywall({ entitlement = 'none', ...billingFields } = {}) {
+  const services = await renderApp({ entitlement });
+  Object.assign(services.billing, billingFields);
+  await openPaywall(services);
+  return services;
+}
+
+describe('plans', () => {
+  it('lists both store prices with the annual plan selected', async () => {
+    await renderPaywall();
+
+    expect(
+      screen.getByRole('radio', { name: /^Annual, 7 days free, \$19\.99/ }),
+    ).toBeChecked();
+    expect(
+      screen.getByRole('radio', { name: /^Lifetime, \$39\.99/ }),
+    ).not.toBeChecked();
+  });
+
+  it('states the renewal terms of the trial', async () => {
+    await renderPaywall();
+
+    expect(
+      screen.getByText(
+        /^7 days free, then \$19\.99 a year\. Renews until you cancel/,
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('omits the trial when the account is not eligible', async () => {
+    await renderPaywall({ isTrialEligible: false });
+
+    expect(screen.getByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
+    expect(screen.queryByText(/days free|trial/)).toBeNull();
+  });
+
+  it('loads the plans on Try again after the store was unavailable', async () => {
+    const { billing } = await renderPaywall({ outcome: 'unavailable' });
+    expect(screen.getByText(UNAVAILABLE_TITLE)).toBeOnTheScreen();
+    billing.outcome = 'success';
+
+    await pressButton('Try again');
+
+    expect(screen.getAllByRole('radio')).toHaveLength(2);
+  });
+
+  it('opens the terms of use', async () => {
+    const { linkOpener } = await renderPaywall();
+
+    await pressButton('Terms of use');
+
+    expect(linkOpener.openedUrls).toEqual(['https://store.example/terms']);
+  });
+});
+
+describe('purchase', () => {
+  it.each([
+    ['annual', /^Annual/, 'Start free trial'],
+    ['lifetime', /^Lifetime/, 'Buy lifetime'],
+  ])('grants %s and closes the paywall', async (expected, planName, label) => {
+    const services = await renderPaywall();
+
+    await chooseOption(planName);
+    await pressButton(label);
+
+    expect(getEntitlement(services)).toBe(expected);
+    expect(isPaywallOpen()).toBe(false);
+  });
+
+  it.each([
+    ['cancelled', 'Purchase canceled'],
+    ['pending', 'Purchase pending'],
+    ['unavailable', UNAVAILABLE_TITLE],
+  ])('grants nothing on outcome %s and shows "%s"', async (outcome, title) => {
+    const services = await renderPaywall();
+    services.billing.outcome = outcome;
+
+    await pressButton('Start free trial');
+
+    expect(screen.getByText(title)).toBeOnTheScreen();
+    expect(getEntitlement(services)).toBe('none');
+  });
+
+  it('does not call the store while offline', async () => {
+    const { billing, networkMonitor } = await renderPaywall();
+    networkMonitor.setConnected(false);
+
+    await pressButton('Start free trial');
+
+    expect(screen.getByText(UNAVAILABLE_TITLE)).toBeOnTheScreen();
+    expect(billing.entitlement).toBe('none');
+  });
+
+  it('shows a pending purchase when the paywall reopens', async () => {
+    const services = await renderPaywall({ outcome: 'pending' });
+    await pressButton('Start free trial');
+
+    await pressButton('Close');
+    await openPaywall(services);
+
+    expect(screen.getByText('Purchase pending')).toBeOnTheScreen();
+  });
+
+  it('closes the paywall when a pending purchase is approved', async () => {
+    const services = await renderPaywall({ outcome: 'pending' });
+    await pressButton('Start free trial');
+
+    await runAndSettle(() => services.billing.approvePendingPurchase());
+
+    expect(getEntitlement(services)).toBe('annual');
+    expect(isPaywallOpen()).toBe(false);
+  });
+
+  it('removes the pending notice after approval', async () => {
+    const services = await renderPaywall({ outcome: 'pending' });
+    await pressButton('Start free trial');
+    await runAndSettle(() => services.billing.approvePendingPurchase());
+
+    await openPaywall(services);
+
+    expect(screen.getByText('You have the annual plan')).toBeOnTheScreen();
+    expect(screen.queryByText('Purchase pending')).toBeNull();
+  });
+});
+
+describe('restore', () => {
+  it('grants the plan that the account owns and closes the paywall', async () => {
+    const services = await renderPaywall();
+    services.billing.entitlement = 'lifetime';
+
+    await pressButton('Restore purchase');
+
+    expect(getEntitlement(services)).toBe('lifetime');
+    expect(isPaywallOpen()).toBe(false);
+  });
+
+  it.each([
+    ['none', 'Nothing to restore'],
+    ['lifetime', 'Your plan is up to date'],
+  ])(
+    'with an unchanged entitlement %s shows "%s"',
+    async (entitlement, title) => {
+      await renderPaywall({ entitlement });
+
+      await pressButton('Restore purchase');
+
+      expect(screen.getByText(title)).toBeOnTheScreen();
+    },
+  );
+
+  it('keeps the entitlement when the store rejects', async () => {
+    const services = await renderPaywall({
+      entitlement: 'annual',
+      outcome: 'unavailable',
+    });
+
+    await pressButton('Restore purchase');
+
+    expect(
+      screen.getByText(/^To restore, be online and sign in/),
+    ).toBeOnTheScreen();
+    expect(screen.getAllByText(UNAVAILABLE_TITLE)).toHaveLength(1);
+    expect(getEntitlement(services)).toBe('annual');
+  });
+});
+
+describe('with a plan', () => {
+  it('opens the management page for a subscriber', async () => {
+    const { linkOpener } = await renderPaywall({ entitlement: 'annual' });
+
+    await pressButton('Manage subscription');
+
+    expect(linkOpener.openedUrls).toEqual([
+      'https://store.example/subscriptions',
+    ]);
+  });
+
+  it('offers a subscriber only lifetime, with a renewal warning', async () => {
+    await renderPaywall({ entitlement: 'annual' });
+
+    expect(screen.getByRole('radio')).toHaveAccessibleName(/^Lifetime/);
+    expect(
+      screen.getByText('Lifetime does not end your annual plan'),
+    ).toBeOnTheScreen();
+  });
+
+  it('links to the management page after a subscriber buys lifetime', async () => {
+    const { linkOpener } = await renderPaywall({ entitlement: 'annual' });
+
+    await pressButton('Buy lifetime');
+    await pressButton('Manage subscription');
+
+    expect(isPaywallOpen()).toBe(false);
+    expect(linkOpener.openedUrls).toEqual([
+      'https://store.example/subscriptions',
+    ]);
+  });
+
+  it('offers no plan to a lifetime owner', async () => {
+    await renderPaywall({ entitlement: 'lifetime' });
+
+    expect(screen.getByText('You have the lifetime plan')).toBeOnTheScreen();
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+
+  it('offers both plans once the annual plan expires', async () => {
+    const { billing } = await renderPaywall({ entitlement: 'annual' });
+
+    await runAndSettle(() => billing.reportEntitlement('none'));
+
+    expect(screen.getAllByRole('radio')).toHaveLength(2);
+  });
+});

@@ -1,0 +1,124 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  pressButton,
+  renderApp,
+  runAndSettle,
+} from '../../../../test/renderApp';
+import {
+  getEntitlement,
+  isPaywallOpen,
+  openPaywall,
+  UNAVAILABLE_TITLE,
+} from './paywallDriver';
+
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+async function advanceTime(milliseconds) {
+  await runAndSettle(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+async function renderPaywallWithSlowProducts(responseDelayMs) {
+  const services = await renderApp();
+  services.billing.responseDelayMs = responseDelayMs;
+  await openPaywall(services);
+}
+
+async function renderPaywallWithSlowCheckout(responseDelayMs) {
+  const services = await renderApp();
+  await openPaywall(services);
+  services.billing.responseDelayMs = responseDelayMs;
+  return services;
+}
+
+describe('the product query', () => {
+  it('times out after 15 s', async () => {
+    await renderPaywallWithSlowProducts(20_000);
+
+    await advanceTime(14_999);
+    expect(screen.getByText('Getting prices…')).toBeOnTheScreen();
+    await advanceTime(1);
+    expect(screen.getByText(UNAVAILABLE_TITLE)).toBeOnTheScreen();
+  });
+
+  it('shows products that arrive after the timeout', async () => {
+    await renderPaywallWithSlowProducts(20_000);
+    await advanceTime(15_000);
+
+    await advanceTime(5000);
+
+    expect(screen.getAllByRole('radio')).toHaveLength(2);
+    expect(screen.queryByText(UNAVAILABLE_TITLE)).toBeNull();
+  });
+});
+
+describe('purchase', () => {
+  it('does not time out while the purchase sheet is open', async () => {
+    await renderPaywallWithSlowCheckout(300_000);
+
+    await pressButton('Start free trial');
+    await advanceTime(299_000);
+
+    expect(screen.getByRole('button', { name: 'Start free trial' })).toBeBusy();
+  });
+
+  it('starts once when the button is pressed twice', async () => {
+    const { billing } = await renderPaywallWithSlowCheckout(1000);
+    const purchase = jest.spyOn(billing, 'purchase');
+
+    await pressButton('Start free trial');
+    await pressButton('Start free trial');
+
+    expect(purchase).toHaveBeenCalledTimes(1);
+  });
+
+  it('grants a purchase that completes after the paywall closed', async () => {
+    const services = await renderPaywallWithSlowCheckout(300_000);
+    await pressButton('Start free trial');
+    await pressButton('Close');
+
+    await advanceTime(300_000);
+
+    expect(getEntitlement(services)).toBe('annual');
+  });
+});
+
+describe('restore', () => {
+  it('times out after 15 s', async () => {
+    await renderPaywallWithSlowCheckout(60_000);
+    await pressButton('Restore purchase');
+
+    await advanceTime(14_999);
+    expect(screen.getByRole('button', { name: 'Restore purchase' })).toBeBusy();
+    await advanceTime(1);
+    expect(screen.getByText(UNAVAILABLE_TITLE)).toBeOnTheScreen();
+  });
+
+  it('grants a plan that is restored after the timeout', async () => {
+    const services = await renderPaywallWithSlowCheckout(60_000);
+    services.billing.entitlement = 'lifetime';
+    await pressButton('Restore purchase');
+
+    await advanceTime(60_000);
+
+    expect(getEntitlement(services)).toBe('lifetime');
+    expect(isPaywallOpen()).toBe(false);
+  });
+
+  it('does not overwrite the status of a later purchase', async () => {
+    await renderPaywallWithSlowCheckout(60_000);
+    await pressButton('Restore purchase');
+    await advanceTime(15_000);
+    await pressButton('Start free trial');
+
+    await advanceTime(45_000);
+
+    expect(screen.getByRole('button', { name: 'Start free trial' })).toBeBusy();
+  });
+});

@@ -56,11 +56,8 @@ export function PaywallScreen({
   return (
     <ScreenFrame
       header={
-        <Row style={styles.header}>
+        <Row spread style={styles.header}>
           <Logo size={44} />
-          <AppText role="heading" style={styles.title} variant="headline">
-            Daykeep Pro
-          </AppText>
           <IconButton
             icon={X}
             label="Close"
@@ -69,11 +66,15 @@ export function PaywallScreen({
         </Row>
       }
     >
-      {entitlement === 'none' ? (
+      <Stack>
+        <AppText role="heading" variant="headline">
+          Daykeep Pro
+        </AppText>
         <AppText color="onSurfaceVariant">
           Logging and reminders are always free.
         </AppText>
-      ) : (
+      </Stack>
+      {entitlement !== 'none' && (
         <CurrentPlanCard
           onManage={openManagementPage}
           productId={entitlement}
@@ -93,7 +94,7 @@ export function PaywallScreen({
           onPress={checkout.restore}
           variant="text"
         />
-        <Row style={styles.legalLinks} wrap>
+        <Row gap="xs" style={styles.legalLinks} wrap>
           <Button
             label="Terms of use"
             onPress={() =>
@@ -118,7 +119,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
-  legalLinks: { columnGap: SPACING.xxl, justifyContent: 'center', rowGap: 0 },
+  legalLinks: { justifyContent: 'space-evenly' },
   links: { marginTop: 'auto' },
-  title: { flex: 1 },
 });

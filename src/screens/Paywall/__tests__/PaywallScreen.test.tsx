@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { createTestServices } from '../../../../test/createTestServices';
 import {
   chooseOption,
+  launchApp,
   pressButton,
-  renderApp,
   runAndSettle,
 } from '../../../../test/renderApp';
 import {
@@ -13,8 +14,9 @@ import {
   UNAVAILABLE_TITLE,
 } from './paywallDriver';
 
-async function renderPaywall({ entitlement = 'none', ...billingFields } = {}) {
-  const services = await renderApp({ entitlement });
+async function launchPaywall({ entitlement = 'none', ...billingFields } = {}) {
+  const services = createTestServices({ entitlement });
+  await launchApp(services);
   Object.assign(services.billing, billingFields);
   await openPaywall(services);
   return services;
@@ -22,7 +24,7 @@ async function renderPaywall({ entitlement = 'none', ...billingFields } = {}) {
 
 describe('plans', () => {
   it('lists both store prices with the annual plan selected', async () => {
-    await renderPaywall();
+    await launchPaywall();
 
     expect(
       screen.getByRole('radio', { name: /^Annual, 7 days free, \$19\.99/ }),
@@ -33,7 +35,7 @@ describe('plans', () => {
   });
 
   it('states the renewal terms of the trial', async () => {
-    await renderPaywall();
+    await launchPaywall();
 
     expect(
       screen.getByText(
@@ -43,14 +45,14 @@ describe('plans', () => {
   });
 
   it('omits the trial when the account is not eligible', async () => {
-    await renderPaywall({ isTrialEligible: false });
+    await launchPaywall({ isTrialEligible: false });
 
     expect(screen.getByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
     expect(screen.queryByText(/days free|trial/)).toBeNull();
   });
 
   it('loads the plans on Try again after the store was unavailable', async () => {
-    const { billing } = await renderPaywall({ outcome: 'unavailable' });
+    const { billing } = await launchPaywall({ outcome: 'unavailable' });
     expect(screen.getByText(UNAVAILABLE_TITLE)).toBeOnTheScreen();
     billing.outcome = 'success';
 
@@ -60,7 +62,7 @@ describe('plans', () => {
   });
 
   it('opens the terms of use', async () => {
-    const { linkOpener } = await renderPaywall();
+    const { linkOpener } = await launchPaywall();
 
     await pressButton('Terms of use');
 
@@ -73,7 +75,7 @@ describe('purchase', () => {
     ['annual', /^Annual/, 'Start free trial'],
     ['lifetime', /^Lifetime/, 'Buy lifetime'],
   ])('grants %s and closes the paywall', async (expected, planName, label) => {
-    const services = await renderPaywall();
+    const services = await launchPaywall();
 
     await chooseOption(planName);
     await pressButton(label);
@@ -87,7 +89,7 @@ describe('purchase', () => {
     ['pending', 'Purchase pending'],
     ['unavailable', UNAVAILABLE_TITLE],
   ])('grants nothing on outcome %s and shows "%s"', async (outcome, title) => {
-    const services = await renderPaywall();
+    const services = await launchPaywall();
     services.billing.outcome = outcome;
 
     await pressButton('Start free trial');
@@ -97,7 +99,7 @@ describe('purchase', () => {
   });
 
   it('does not call the store while offline', async () => {
-    const { billing, networkMonitor } = await renderPaywall();
+    const { billing, networkMonitor } = await launchPaywall();
     networkMonitor.setConnected(false);
 
     await pressButton('Start free trial');
@@ -107,7 +109,7 @@ describe('purchase', () => {
   });
 
   it('shows a pending purchase when the paywall reopens', async () => {
-    const services = await renderPaywall({ outcome: 'pending' });
+    const services = await launchPaywall({ outcome: 'pending' });
     await pressButton('Start free trial');
 
     await pressButton('Close');
@@ -117,7 +119,7 @@ describe('purchase', () => {
   });
 
   it('closes the paywall when a pending purchase is approved', async () => {
-    const services = await renderPaywall({ outcome: 'pending' });
+    const services = await launchPaywall({ outcome: 'pending' });
     await pressButton('Start free trial');
 
     await runAndSettle(() => services.billing.approvePendingPurchase());
@@ -127,7 +129,7 @@ describe('purchase', () => {
   });
 
   it('removes the pending notice after approval', async () => {
-    const services = await renderPaywall({ outcome: 'pending' });
+    const services = await launchPaywall({ outcome: 'pending' });
     await pressButton('Start free trial');
     await runAndSettle(() => services.billing.approvePendingPurchase());
 
@@ -140,7 +142,7 @@ describe('purchase', () => {
 
 describe('restore', () => {
   it('grants the plan that the account owns and closes the paywall', async () => {
-    const services = await renderPaywall();
+    const services = await launchPaywall();
     services.billing.entitlement = 'lifetime';
 
     await pressButton('Restore purchase');
@@ -155,7 +157,7 @@ describe('restore', () => {
   ])(
     'with an unchanged entitlement %s shows "%s"',
     async (entitlement, title) => {
-      await renderPaywall({ entitlement });
+      await launchPaywall({ entitlement });
 
       await pressButton('Restore purchase');
 
@@ -164,7 +166,7 @@ describe('restore', () => {
   );
 
   it('keeps the entitlement when the store rejects', async () => {
-    const services = await renderPaywall({
+    const services = await launchPaywall({
       entitlement: 'annual',
       outcome: 'unavailable',
     });
@@ -181,7 +183,7 @@ describe('restore', () => {
 
 describe('with a plan', () => {
   it('opens the management page for a subscriber', async () => {
-    const { linkOpener } = await renderPaywall({ entitlement: 'annual' });
+    const { linkOpener } = await launchPaywall({ entitlement: 'annual' });
 
     await pressButton('Manage subscription');
 
@@ -191,7 +193,7 @@ describe('with a plan', () => {
   });
 
   it('offers a subscriber only lifetime, with a renewal warning', async () => {
-    await renderPaywall({ entitlement: 'annual' });
+    await launchPaywall({ entitlement: 'annual' });
 
     expect(screen.getByRole('radio')).toHaveAccessibleName(/^Lifetime/);
     expect(
@@ -200,7 +202,7 @@ describe('with a plan', () => {
   });
 
   it('links to the management page after a subscriber buys lifetime', async () => {
-    const { linkOpener } = await renderPaywall({ entitlement: 'annual' });
+    const { linkOpener } = await launchPaywall({ entitlement: 'annual' });
 
     await pressButton('Buy lifetime');
     await pressButton('Manage subscription');
@@ -212,14 +214,14 @@ describe('with a plan', () => {
   });
 
   it('offers no plan to a lifetime owner', async () => {
-    await renderPaywall({ entitlement: 'lifetime' });
+    await launchPaywall({ entitlement: 'lifetime' });
 
     expect(screen.getByText('You have the lifetime plan')).toBeOnTheScreen();
     expect(screen.queryByRole('radio')).toBeNull();
   });
 
   it('offers both plans once the annual plan expires', async () => {
-    const { billing } = await renderPaywall({ entitlement: 'annual' });
+    const { billing } = await launchPaywall({ entitlement: 'annual' });
 
     await runAndSettle(() => billing.reportEntitlement('none'));
 

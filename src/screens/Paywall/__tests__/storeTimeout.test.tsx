@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { createTestServices } from '../../../../test/createTestServices';
 import {
+  launchApp,
   pressButton,
-  renderApp,
   runAndSettle,
 } from '../../../../test/renderApp';
 import {
@@ -24,14 +25,16 @@ async function advanceTime(milliseconds) {
   await runAndSettle(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
-async function renderPaywallWithSlowProducts(responseDelayMs) {
-  const services = await renderApp();
+async function launchPaywallWithSlowProducts(responseDelayMs) {
+  const services = createTestServices();
+  await launchApp(services);
   services.billing.responseDelayMs = responseDelayMs;
   await openPaywall(services);
 }
 
-async function renderPaywallWithSlowCheckout(responseDelayMs) {
-  const services = await renderApp();
+async function launchPaywallWithSlowCheckout(responseDelayMs) {
+  const services = createTestServices();
+  await launchApp(services);
   await openPaywall(services);
   services.billing.responseDelayMs = responseDelayMs;
   return services;
@@ -39,7 +42,7 @@ async function renderPaywallWithSlowCheckout(responseDelayMs) {
 
 describe('the product query', () => {
   it('times out after 15 s', async () => {
-    await renderPaywallWithSlowProducts(20_000);
+    await launchPaywallWithSlowProducts(20_000);
 
     await advanceTime(14_999);
     expect(screen.getByText('Getting prices…')).toBeOnTheScreen();
@@ -48,7 +51,7 @@ describe('the product query', () => {
   });
 
   it('shows products that arrive after the timeout', async () => {
-    await renderPaywallWithSlowProducts(20_000);
+    await launchPaywallWithSlowProducts(20_000);
     await advanceTime(15_000);
 
     await advanceTime(5000);
@@ -60,7 +63,7 @@ describe('the product query', () => {
 
 describe('purchase', () => {
   it('does not time out while the purchase sheet is open', async () => {
-    await renderPaywallWithSlowCheckout(300_000);
+    await launchPaywallWithSlowCheckout(300_000);
 
     await pressButton('Start free trial');
     await advanceTime(299_000);
@@ -69,7 +72,7 @@ describe('purchase', () => {
   });
 
   it('starts once when the button is pressed twice', async () => {
-    const { billing } = await renderPaywallWithSlowCheckout(1000);
+    const { billing } = await launchPaywallWithSlowCheckout(1000);
     const purchase = jest.spyOn(billing, 'purchase');
 
     await pressButton('Start free trial');
@@ -79,7 +82,7 @@ describe('purchase', () => {
   });
 
   it('grants a purchase that completes after the paywall closed', async () => {
-    const services = await renderPaywallWithSlowCheckout(300_000);
+    const services = await launchPaywallWithSlowCheckout(300_000);
     await pressButton('Start free trial');
     await pressButton('Close');
 
@@ -91,7 +94,7 @@ describe('purchase', () => {
 
 describe('restore', () => {
   it('times out after 15 s', async () => {
-    await renderPaywallWithSlowCheckout(60_000);
+    await launchPaywallWithSlowCheckout(60_000);
     await pressButton('Restore purchase');
 
     await advanceTime(14_999);
@@ -101,7 +104,7 @@ describe('restore', () => {
   });
 
   it('grants a plan that is restored after the timeout', async () => {
-    const services = await renderPaywallWithSlowCheckout(60_000);
+    const services = await launchPaywallWithSlowCheckout(60_000);
     services.billing.entitlement = 'lifetime';
     await pressButton('Restore purchase');
 
@@ -112,7 +115,7 @@ describe('restore', () => {
   });
 
   it('does not overwrite the status of a later purchase', async () => {
-    await renderPaywallWithSlowCheckout(60_000);
+    await launchPaywallWithSlowCheckout(60_000);
     await pressButton('Restore purchase');
     await advanceTime(15_000);
     await pressButton('Start free trial');

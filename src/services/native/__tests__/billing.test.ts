@@ -23,6 +23,10 @@ function setAnnualOffers(offers) {
   );
 }
 
+function resolveAfter(delayMs, value) {
+  return () => new Promise((resolve) => setTimeout(resolve, delayMs, value));
+}
+
 afterEach(() => {
   jest.restoreAllMocks();
   jest.resetAllMocks();
@@ -183,10 +187,6 @@ describe('the purchase timeout', () => {
   afterEach(() => {
     jest.useRealTimers();
   });
-
-  function resolveAfter(delayMs, value) {
-    return () => new Promise((resolve) => setTimeout(resolve, delayMs, value));
-  }
 
   it('rejects without opening the sheet when the offer query exceeds 15 s', async () => {
     nativeModule.getOffers.mockImplementation(

@@ -7,6 +7,7 @@ import { checkAutolinking } from './checkAutolinking';
 import { checkFonts } from './checkFonts';
 import { checkSyntax } from './checkSyntax';
 import { checkTurboModules } from './checkTurboModules';
+import { checkAppGroup, checkWidgetSnapshot } from './checkWidgetSnapshot';
 import { checkXcodeProject } from './checkXcodeProject';
 import { checkXml } from './checkXml';
 import { runCodegen } from './reactNativeCli';
@@ -20,6 +21,8 @@ const CHECKS = [
   checkManifestClasses,
   checkFonts,
   checkTurboModules,
+  checkWidgetSnapshot,
+  checkAppGroup,
   checkAutolinking,
 ];
 

@@ -4,6 +4,8 @@ import { basename, join } from 'node:path';
 import { findCaptures, listFiles, readText } from './projectFiles';
 import { readTargets, type Target } from './xcodeProject';
 
+/** Every target compiles the sources in this directory. */
+const SHARED_DIRECTORY = 'ios/Shared';
 const SOURCE_FILE = /\.(mm?|swift)$/;
 const RESOURCE_FILE = /\.(storyboard|xcassets|xcprivacy)$/;
 const FILE_SETTINGS = {
@@ -26,7 +28,10 @@ function checkBuildPhases(root: string, target: Target): string[] {
     ...[...sourcePaths, ...resourcePaths]
       .filter((path) => !existsSync(join(root, path)))
       .map((path) => `${path} does not exist`),
-    ...listTargetFiles(root, target, SOURCE_FILE)
+    ...[
+      ...listTargetFiles(root, target, SOURCE_FILE),
+      ...listFiles(root, SHARED_DIRECTORY, SOURCE_FILE),
+    ]
       .filter((path) => !sourcePaths.includes(path))
       .map((path) => `Sources omits ${path}`),
     ...listTargetFiles(root, target, RESOURCE_FILE)

@@ -31,6 +31,15 @@ it.each([
   ]);
 });
 
+it('reports a shared source file for each target that omits it', () => {
+  project.writeFile('ios/Shared/New.swift', '');
+
+  expect(checkXcodeProject(project.root)).toEqual([
+    'Target Daykeep: Sources omits ios/Shared/New.swift',
+    'Target DaykeepWidgets: Sources omits ios/Shared/New.swift',
+  ]);
+});
+
 it('reports a source file that does not exist', () => {
   project.removeFile('ios/Daykeep/SceneDelegate.swift');
 

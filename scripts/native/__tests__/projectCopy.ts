@@ -19,6 +19,7 @@ const COPIED_PATHS = [
   'ios',
   'package.json',
   'src/assets/fonts',
+  'src/domain/widgets/widgetSnapshot.ts',
   'src/services/native/specs',
 ];
 

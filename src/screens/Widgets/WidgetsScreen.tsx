@@ -1,3 +1,70 @@
+import Eye from 'lucide-react-native/icons/eye';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
-export const WidgetsScreen: () => ReactNode = () => null;
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { Footnote } from '@/components/molecules/Footnote';
+import { RowGroup } from '@/components/molecules/RowGroup';
+import { Section } from '@/components/molecules/Section';
+import { SwitchRow } from '@/components/molecules/SwitchRow';
+import { StackScreen } from '@/components/templates/StackScreen';
+import { useAppSelector } from '@/hooks/store';
+import { useSave } from '@/hooks/useSave';
+import type { RootScreenProps } from '@/navigation/routes';
+import { selectSettings } from '@/store/selectors';
+import { updateSettings } from '@/store/slices/settings';
+import { selectCurrentWidgetEntry } from '@/store/widgets/selectors';
+
+import { HomeScreenPreviews } from './HomeScreenPreviews';
+import { LockScreenPreviews } from './LockScreenPreviews';
+import { SetupSteps } from './SetupSteps';
+
+export function WidgetsScreen({
+  navigation,
+}: RootScreenProps<'Widgets'>): ReactNode {
+  const content = useAppSelector(selectCurrentWidgetEntry)?.content;
+  const { showDetails } = useAppSelector(selectSettings);
+  const save = useSave();
+  return (
+    <StackScreen onBack={() => navigation.goBack()} title="Widgets">
+      {content ? (
+        <>
+          <RowGroup>
+            <SwitchRow
+              caption="Titles and call results show on widgets and in reminders, where others may see them."
+              glyph={{ color: 'violet', icon: Eye }}
+              onChange={(value) =>
+                save([updateSettings({ showDetails: value })])
+              }
+              title="Show details"
+              value={showDetails}
+            />
+          </RowGroup>
+          <Section title="Lock screen widgets">
+            <LockScreenPreviews content={content} />
+          </Section>
+          <Section title="Home screen widgets">
+            <HomeScreenPreviews content={content} />
+          </Section>
+          <Section title="How to add one">
+            <SetupSteps />
+          </Section>
+          <Footnote>
+            Widgets show even when the app lock is on. Open Daykeep at least
+            once a month to keep them up to date.
+          </Footnote>
+        </>
+      ) : (
+        <EmptyState
+          action={{
+            label: 'See Daykeep Pro',
+            onPress: () => navigation.navigate('Paywall'),
+          }}
+          icon={Lock}
+          message="See today’s call and your next date without opening the app."
+          title="Widgets come with Pro"
+        />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,5 +1,8 @@
 import type { WidgetStore } from '../WidgetStore';
+import NativeWidgetStore from './specs/NativeWidgetStore';
 
 export function createNativeWidgetStore(): WidgetStore {
-  return {};
+  return {
+    publish: (snapshot) => NativeWidgetStore.publish(JSON.stringify(snapshot)),
+  };
 }

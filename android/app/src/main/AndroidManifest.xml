@@ -89,5 +89,52 @@
                 <action android:name="android.intent.action.TIMEZONE_CHANGED" />
             </intent-filter>
         </receiver>
+
+        <receiver android:name=".widgets.WidgetAlarmReceiver" android:exported="false" />
+        <receiver
+            android:name=".widgets.CallWidget"
+            android:exported="false"
+            android:label="@string/widget_call_name">
+            <intent-filter>
+                <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
+            </intent-filter>
+            <meta-data android:name="android.appwidget.provider" android:resource="@xml/widget_call_info" />
+        </receiver>
+        <receiver
+            android:name=".widgets.DeadlineWidget"
+            android:exported="false"
+            android:label="@string/widget_deadline_name">
+            <intent-filter>
+                <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
+            </intent-filter>
+            <meta-data android:name="android.appwidget.provider" android:resource="@xml/widget_deadline_info" />
+        </receiver>
+        <receiver
+            android:name=".widgets.HoursWidget"
+            android:exported="false"
+            android:label="@string/widget_hours_name">
+            <intent-filter>
+                <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
+            </intent-filter>
+            <meta-data android:name="android.appwidget.provider" android:resource="@xml/widget_hours_info" />
+        </receiver>
+        <receiver
+            android:name=".widgets.OverviewWidget"
+            android:exported="false"
+            android:label="@string/widget_overview_name">
+            <intent-filter>
+                <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
+            </intent-filter>
+            <meta-data android:name="android.appwidget.provider" android:resource="@xml/widget_overview_info" />
+        </receiver>
+        <receiver
+            android:name=".widgets.TermWidget"
+            android:exported="false"
+            android:label="@string/widget_term_name">
+            <intent-filter>
+                <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
+            </intent-filter>
+            <meta-data android:name="android.appwidget.provider" android:resource="@xml/widget_term_info" />
+        </receiver>
     </application>
 </manifest>

@@ -1,0 +1,9 @@
+<ProgressBar xmlns:android="http://schemas.android.com/apk/res/android"
+    android:id="@+id/hours_bar"
+    style="@android:style/Widget.ProgressBar.Horizontal"
+    android:layout_width="match_parent"
+    android:layout_height="8dp"
+    android:layout_marginTop="4dp"
+    android:importantForAccessibility="no"
+    android:progress="64"
+    android:progressDrawable="@drawable/widget_bar" />

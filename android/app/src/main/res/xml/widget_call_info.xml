@@ -1,0 +1,12 @@
+<appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
+    android:description="@string/widget_call_description"
+    android:initialLayout="@layout/widget_loading"
+    android:minHeight="40dp"
+    android:minWidth="40dp"
+    android:previewImage="@drawable/widget_preview_call"
+    android:previewLayout="@layout/widget_call"
+    android:resizeMode="horizontal|vertical"
+    android:targetCellHeight="1"
+    android:targetCellWidth="1"
+    android:updatePeriodMillis="@integer/widget_update_period_ms"
+    android:widgetCategory="home_screen|keyguard" />

@@ -34,7 +34,7 @@ export interface WidgetInput {
   hours: HoursProgress;
   isPro: boolean;
   pendingTests: readonly PendingTest[];
-  profile: Profile;
+  profile: Pick<Profile, 'callWeekdaysChanges' | 'createdAt' | 'endDate' | 'startDate'>;
   showDetails: boolean;
   uses24HourClock: boolean;
 }

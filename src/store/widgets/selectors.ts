@@ -13,26 +13,43 @@ import {
   selectIsPro,
   selectNow,
   selectPendingTests,
-  selectProfile,
   selectUses24HourClock,
 } from '../selectors';
 import type { RootState } from '../types';
+
+/** Changes only with the profile fields that a widget shows. */
+const selectWidgetProfile = createSelector(
+  [
+    (state: RootState) => state.profile.callWeekdaysChanges,
+    (state: RootState) => state.profile.createdAt,
+    (state: RootState) => state.profile.endDate,
+    (state: RootState) => state.profile.startDate,
+  ],
+  (callWeekdaysChanges, createdAt, endDate, startDate) => ({
+    callWeekdaysChanges,
+    createdAt,
+    endDate,
+    startDate,
+  }),
+);
 
 export const selectWidgetInput = createSelector(
   [
     selectCallsByDate,
     selectEvents,
-    selectHoursProgress,
+    (state: RootState) => selectHoursProgress(state).done,
+    (state: RootState) => selectHoursProgress(state).required,
     selectIsPro,
     selectPendingTests,
-    selectProfile,
-    (state: RootState): boolean => state.settings.showDetails,
+    selectWidgetProfile,
+    (state: RootState) => state.settings.showDetails,
     selectUses24HourClock,
   ],
   (
     callsByDate,
     events,
-    hours,
+    done,
+    required,
     isPro,
     pendingTests,
     profile,
@@ -41,7 +58,7 @@ export const selectWidgetInput = createSelector(
   ): WidgetInput => ({
     callsByDate,
     events,
-    hours,
+    hours: { done, required },
     isPro,
     pendingTests,
     profile,

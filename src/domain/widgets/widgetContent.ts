@@ -34,7 +34,10 @@ export interface WidgetInput {
   hours: HoursProgress;
   isPro: boolean;
   pendingTests: readonly PendingTest[];
-  profile: Pick<Profile, 'callWeekdaysChanges' | 'createdAt' | 'endDate' | 'startDate'>;
+  profile: Pick<
+    Profile,
+    'callWeekdaysChanges' | 'createdAt' | 'endDate' | 'startDate'
+  >;
   showDetails: boolean;
   uses24HourClock: boolean;
 }
@@ -103,7 +106,7 @@ export function buildDeadlineContent(
     return {
       countdown: 'No dates',
       time: null,
-      title: 'Tap to add one',
+      title: 'Add your next one',
       url: createAppUrl({ target: 'timeline' }),
     };
   }

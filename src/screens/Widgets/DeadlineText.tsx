@@ -25,7 +25,7 @@ export function DeadlineText({
       <WidgetText color={color} variant={countdownVariant}>
         {deadline.countdown}
       </WidgetText>
-      <WidgetText color={detailColor} variant="caption">
+      <WidgetText color={detailColor} numberOfLines={1} variant="caption">
         {deadline.title}
       </WidgetText>
       {deadline.time !== null && (

@@ -49,7 +49,7 @@ export function HomeScreenPreviews({
 }): ReactNode {
   return (
     <>
-      <Row>
+      <Row align="stretch">
         <NamedPreview grow name="Progress">
           <Card style={styles.widget}>
             <TermRing term={term} />
@@ -67,17 +67,17 @@ export function HomeScreenPreviews({
       </Row>
       <NamedPreview name="Overview">
         <Card style={styles.widget}>
-          <Row align="stretch" gap="lg" grow>
+          <Row align="stretch" gap="lg" style={styles.columns}>
             <Stack style={styles.termColumn}>
               <TermRing term={term} />
               <WidgetText color="onSurfaceVariant" variant="caption">
                 {term.caption}
               </WidgetText>
             </Stack>
-            <Stack grow style={styles.detailColumn}>
+            <Stack gap="sm" grow style={styles.detailColumn}>
               <DeadlineText deadline={deadline} />
               <Stack gap="xs">
-                <Row gap="xs" spread>
+                <Row gap="xs" spread wrap>
                   <WidgetText color="onSurfaceVariant" variant="caption">
                     {hours.caption}
                   </WidgetText>
@@ -108,6 +108,7 @@ export function HomeScreenPreviews({
 }
 
 const styles = StyleSheet.create({
+  columns: { flexGrow: 1 },
   detailColumn: { justifyContent: 'space-between' },
   emptyRing: {
     alignItems: 'center',
@@ -120,8 +121,9 @@ const styles = StyleSheet.create({
   termColumn: { alignItems: 'center', justifyContent: 'space-between' },
   widget: {
     borderRadius: RADII.sheet,
-    height: 160,
+    flexGrow: 1,
     justifyContent: 'space-between',
+    minHeight: 160,
     padding: SPACING.lg,
   },
 });

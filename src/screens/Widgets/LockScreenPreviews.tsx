@@ -45,7 +45,7 @@ export function LockScreenPreviews({
       <NamedPreview name="Daily call">
         <Stack gap="xs" style={[styles.circle, background]}>
           <Icon color="onSurface" icon={ICONS[call.icon]} />
-          <WidgetText align="center" numberOfLines={2} variant="captionStrong">
+          <WidgetText align="center" variant="captionStrong">
             {call.label}
           </WidgetText>
         </Stack>

@@ -8,7 +8,7 @@ export function WidgetText(props: ComponentProps<typeof AppText>): ReactNode {
   return (
     <AppText
       maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      numberOfLines={1}
+      numberOfLines={2}
       {...props}
     />
   );

@@ -1,4 +1,3 @@
-import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
@@ -6,15 +5,12 @@ import { EmptyState } from '@/components/molecules/EmptyState';
 import { Footnote } from '@/components/molecules/Footnote';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
-import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { StackScreen } from '@/components/templates/StackScreen';
 import { useAppSelector } from '@/hooks/store';
-import { useSave } from '@/hooks/useSave';
 import type { RootScreenProps } from '@/navigation/routes';
-import { selectSettings } from '@/store/selectors';
-import { updateSettings } from '@/store/slices/settings';
 import { selectCurrentWidgetEntry } from '@/store/widgets/selectors';
 
+import { ShowDetailsRow } from '../Settings/ShowDetailsRow';
 import { HomeScreenPreviews } from './HomeScreenPreviews';
 import { LockScreenPreviews } from './LockScreenPreviews';
 import { SetupSteps } from './SetupSteps';
@@ -23,22 +19,12 @@ export function WidgetsScreen({
   navigation,
 }: RootScreenProps<'Widgets'>): ReactNode {
   const content = useAppSelector(selectCurrentWidgetEntry)?.content;
-  const { showDetails } = useAppSelector(selectSettings);
-  const save = useSave();
   return (
     <StackScreen onBack={() => navigation.goBack()} title="Widgets">
       {content ? (
         <>
           <RowGroup>
-            <SwitchRow
-              caption="Titles and call results show on widgets and in reminders, where others may see them."
-              glyph={{ color: 'violet', icon: Eye }}
-              onChange={(value) =>
-                save([updateSettings({ showDetails: value })])
-              }
-              title="Show details"
-              value={showDetails}
-            />
+            <ShowDetailsRow />
           </RowGroup>
           <Section title="Lock screen widgets">
             <LockScreenPreviews content={content} />

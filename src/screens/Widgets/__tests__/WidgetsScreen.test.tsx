@@ -5,8 +5,12 @@ import { getRuntime } from '@/store/runtime';
 import { updateSettings } from '@/store/slices/settings';
 
 import { buildEvent, buildServiceEntry } from '../../../../test/builders';
-import type { TestDevice } from '../../../../test/createTestServices';
 import {
+  createTestServices,
+  type TestDevice,
+} from '../../../../test/createTestServices';
+import {
+  launchApp,
   openTab,
   pressButton,
   pressControl,
@@ -15,7 +19,8 @@ import {
 } from '../../../../test/renderApp';
 
 async function openWidgets(device: TestDevice = {}) {
-  const services = await renderApp({ entitlement: 'lifetime', ...device });
+  const services = createTestServices({ entitlement: 'lifetime', ...device });
+  await launchApp(services);
   await openTab('Settings');
   await pressButton(/^Widgets/);
   return services;

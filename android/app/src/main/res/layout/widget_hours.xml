@@ -12,6 +12,7 @@
     <TextView
         android:id="@+id/hours_value"
         style="@style/WidgetTitle"
+        android:maxLines="2"
         android:text="@string/widget_sample_hours" />
     <include layout="@layout/widget_hours_bar" />
 </LinearLayout>

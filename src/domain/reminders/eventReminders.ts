@@ -6,7 +6,7 @@ import { createDateTime, getDate } from '../time/localDateTime';
 import { getEventTriggers, type EventTrigger } from './eventTriggers';
 import { shiftByDays } from './occurrences';
 import { compareFireTimes, type Reminder } from './reminder';
-import { getEventReminderText } from './reminderText';
+import { createEventTextGetter, type EventTextGetter } from './reminderText';
 import type { ScheduleInput } from './scheduleInput';
 
 const NEAR_DAY_COUNT = 10;
@@ -119,23 +119,28 @@ function findUncovered(
   return candidates.find(({ event }) => !coveredEvents.has(event));
 }
 
-function buildEventReminder(
-  candidate: Candidate,
+function buildSelectedReminders(
+  selected: readonly Candidate[],
   input: ScheduleInput,
-): Reminder {
-  const { event, fireAt, offset } = candidate;
-  const { body, title } = getEventReminderText(event, candidate, input);
-  return {
-    body,
-    eventId: event.id,
-    fireAt,
-    hasAllClearAction: false,
-    id: `event-${event.id}-${offset}`,
-    kind: 'deadline',
-    repeat: null,
-    title,
-    url: createAppUrl({ eventId: event.id, target: 'event' }),
-  };
+): Reminder[] {
+  const textGetters = new Map<EventRecord, EventTextGetter>();
+  return selected.map(({ event, fireAt, offset }) => {
+    const getText =
+      textGetters.get(event) ?? createEventTextGetter(event, input);
+    textGetters.set(event, getText);
+    const { body, title } = getText(offset);
+    return {
+      body,
+      eventId: event.id,
+      fireAt,
+      hasAllClearAction: false,
+      id: `event-${event.id}-${offset}`,
+      kind: 'deadline',
+      repeat: null,
+      title,
+      url: createAppUrl({ eventId: event.id, target: 'event' }),
+    };
+  });
 }
 
 function buildTopUpReminder(
@@ -178,7 +183,7 @@ export function buildEventReminders(
     selected.pop();
   }
   const uncovered = findUncovered(candidates, selected);
-  const reminders = selected.map((item) => buildEventReminder(item, input));
+  const reminders = buildSelectedReminders(selected, input);
   return uncovered
     ? [...reminders, buildTopUpReminder(uncovered, input)]
     : reminders;

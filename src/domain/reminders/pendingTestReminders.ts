@@ -25,7 +25,7 @@ export function buildPendingTestReminders({
 }: ScheduleInput): Reminder[] {
   return pendingTests.flatMap((pendingTest) =>
     getPendingTestFireTimes(pendingTest, now).map((fireAt) => ({
-      body: `Go by ${formatDueTime(pendingTest.dueAt, fireAt, uses24HourClock)}.`,
+      body: `Go by ${formatDueTime(pendingTest.dueAt, uses24HourClock)}.`,
       eventId: null,
       fireAt,
       hasAllClearAction: false,

@@ -18,28 +18,32 @@ const OFFSET_PHRASES: Record<ReminderOffset, string> = {
 /** "Fri, Jan 22 at 2:00 PM". It stays true when the reminder is read days later. */
 export function formatDueTime(
   dueAt: LocalDateTime,
-  fireAt: LocalDateTime,
   uses24HourClock: boolean,
 ): string {
-  const date = formatShortDate(getDate(dueAt), getDate(fireAt));
+  // A reminder fires at most a week ahead, so the year is left out.
+  const date = formatShortDate(getDate(dueAt), getDate(dueAt));
   return `${date} at ${formatTime(getTime(dueAt), uses24HourClock)}`;
 }
 
-export function getEventReminderText(
+export type EventTextGetter = (
+  offset: ReminderOffset,
+) => Pick<Reminder, 'body' | 'title'>;
+
+/** Formats the date of `event` once, for all of its reminders. */
+export function createEventTextGetter(
   event: EventRecord,
-  { fireAt, offset }: { fireAt: LocalDateTime; offset: ReminderOffset },
   { settings, uses24HourClock }: ScheduleInput,
-): Pick<Reminder, 'body' | 'title'> {
+): EventTextGetter {
   const { location, title } = getPublicEventText(event, settings.showDetails);
-  const dueTime = formatDueTime(event.startsAt, fireAt, uses24HourClock);
+  const dueTime = formatDueTime(event.startsAt, uses24HourClock);
   const details =
     location === null ? `${dueTime}.` : `${dueTime} · ${location}`;
   const separator = location === null ? ' ' : ' · ';
-  return {
+  return (offset) => ({
     body:
       offset === '1d'
         ? `${details}${separator}How will you get there?`
         : details,
     title: `${title} ${OFFSET_PHRASES[offset]}`,
-  };
+  });
 }

@@ -2,7 +2,6 @@ import BellPlus from 'lucide-react-native/icons/bell-plus';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 
-import { Stack } from '@/components/atoms/Stack';
 import { Footnote } from '@/components/molecules/Footnote';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
@@ -29,49 +28,47 @@ export function DailyReminderScreen({
   const hasSecondReminder = dailyReminderOn && secondReminderOn;
   return (
     <StackScreen onBack={() => navigation.goBack()} title="Call reminders">
-      <Stack gap="lg">
-        {dailyReminderOn && <ReminderProblemNotice />}
-        <RowGroup>
-          <DailyReminderSwitch />
+      {dailyReminderOn && <ReminderProblemNotice />}
+      <RowGroup>
+        <DailyReminderSwitch />
+        <TimeSettingRow
+          hint="Pick a time when the test line is open."
+          name="dailyReminderTime"
+          title="Reminder time"
+        />
+        <ListRow
+          caption={weekdays.length === 0 ? 'None' : formatWeekdays(weekdays)}
+          glyph={{ color: 'teal', icon: CalendarDays }}
+          onPress={() => navigation.navigate('ProfileEditor')}
+          title="Call days"
+        />
+      </RowGroup>
+      <RowGroup>
+        <SwitchRow
+          caption={
+            dailyReminderOn
+              ? 'Only if the day’s call is not logged yet'
+              : 'Turn on the daily reminder first'
+          }
+          disabled={!dailyReminderOn}
+          glyph={{ color: 'warning', icon: BellPlus }}
+          onChange={(isOn) => saveSettings({ secondReminderOn: isOn }, isOn)}
+          title="Second reminder"
+          value={hasSecondReminder}
+        />
+        {hasSecondReminder && (
           <TimeSettingRow
-            hint="Pick a time when the test line is open."
-            name="dailyReminderTime"
-            title="Reminder time"
+            hint="Leave yourself time to call and get there."
+            name="secondReminderTime"
+            title="Second reminder time"
           />
-          <ListRow
-            caption={weekdays.length === 0 ? 'None' : formatWeekdays(weekdays)}
-            glyph={{ color: 'teal', icon: CalendarDays }}
-            onPress={() => navigation.navigate('ProfileEditor')}
-            title="Call days"
-          />
-        </RowGroup>
-        <RowGroup>
-          <SwitchRow
-            caption={
-              dailyReminderOn
-                ? 'Only if the day’s call is not logged yet'
-                : 'Turn on the daily reminder first'
-            }
-            disabled={!dailyReminderOn}
-            glyph={{ color: 'warning', icon: BellPlus }}
-            onChange={(isOn) => saveSettings({ secondReminderOn: isOn }, isOn)}
-            title="Second reminder"
-            value={hasSecondReminder}
-          />
-          {hasSecondReminder && (
-            <TimeSettingRow
-              hint="Leave yourself time to call and get there."
-              name="secondReminderTime"
-              title="Second reminder time"
-            />
-          )}
-        </RowGroup>
-        <Footnote>
-          {appLockOn
-            ? 'The app lock is on, so you log each call in the app.'
-            : `No test today? Choose “${ALL_CLEAR_LABEL}” on the reminder to log it without opening the app.`}
-        </Footnote>
-      </Stack>
+        )}
+      </RowGroup>
+      <Footnote>
+        {appLockOn
+          ? 'The app lock is on, so you log each call in the app.'
+          : `No test today? Choose “${ALL_CLEAR_LABEL}” on the reminder to log it without opening the app.`}
+      </Footnote>
     </StackScreen>
   );
 }

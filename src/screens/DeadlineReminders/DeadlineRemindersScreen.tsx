@@ -1,7 +1,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 
-import { Stack } from '@/components/atoms/Stack';
 import { Footnote } from '@/components/molecules/Footnote';
 import { Notice } from '@/components/molecules/Notice';
 import { RowGroup } from '@/components/molecules/RowGroup';
@@ -41,37 +40,35 @@ export function DeadlineRemindersScreen({
 
   return (
     <StackScreen onBack={() => navigation.goBack()} title="Deadline reminders">
-      <Stack gap="lg">
-        {offsets.length > 0 && <ReminderProblemNotice />}
-        <RowGroup>
-          {REMINDER_OFFSETS.map((offset) => (
-            <SwitchRow
-              key={offset}
-              onChange={(isOn) => changeOffset(offset, isOn)}
-              title={OFFSET_LABELS[offset]}
-              value={offsets.includes(offset)}
-            />
-          ))}
-        </RowGroup>
-        {offsets.every((offset) => offset === 'atTime') && (
-          <Notice
-            icon={BellOff}
-            message="Turn on at least one reminder before the start time."
-            title="Nothing will remind you ahead of time"
+      {offsets.length > 0 && <ReminderProblemNotice />}
+      <RowGroup>
+        {REMINDER_OFFSETS.map((offset) => (
+          <SwitchRow
+            key={offset}
+            onChange={(isOn) => changeOffset(offset, isOn)}
+            title={OFFSET_LABELS[offset]}
+            value={offsets.includes(offset)}
           />
-        )}
-        <RowGroup>
-          <TimeSettingRow
-            hint="An event that starts before this time gets no morning reminder."
-            name="morningTime"
-            title="Morning time"
-          />
-        </RowGroup>
-        <Footnote>
-          These apply to each event with “Remind me” on. Weekly events skip the
-          7-day and 3-day reminders, except court dates.
-        </Footnote>
-      </Stack>
+        ))}
+      </RowGroup>
+      {offsets.every((offset) => offset === 'atTime') && (
+        <Notice
+          icon={BellOff}
+          message="Turn on at least one reminder before the start time."
+          title="Nothing will remind you ahead of time"
+        />
+      )}
+      <RowGroup>
+        <TimeSettingRow
+          hint="An event that starts before this time gets no morning reminder."
+          name="morningTime"
+          title="Morning time"
+        />
+      </RowGroup>
+      <Footnote>
+        These apply to each event with “Remind me” on. Weekly events skip the
+        7-day and 3-day reminders, except court dates.
+      </Footnote>
     </StackScreen>
   );
 }

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
-import { Stack } from '@/components/atoms/Stack';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { Footnote } from '@/components/molecules/Footnote';
 import { RowGroup } from '@/components/molecules/RowGroup';
@@ -37,7 +36,7 @@ function ReminderList({ reminders }: { reminders: Reminder[] }): ReactNode {
   return (
     <>
       <AppText color="onSurfaceVariant">
-        {`Your phone has ${formatCount(reminders.length, 'reminder')} set. It can hold only so many, so Daykeep adds later ones each time you open it.`}
+        {`Your phone has ${formatCount(reminders.length, 'reminder')} set.`}
       </AppText>
       {dates.map((date) => (
         <Section key={date} title={formatRelativeDate(date, today)}>
@@ -50,6 +49,10 @@ function ReminderList({ reminders }: { reminders: Reminder[] }): ReactNode {
           </RowGroup>
         </Section>
       ))}
+      <Footnote>
+        A phone holds only so many reminders. Daykeep adds later ones each time
+        you open it.
+      </Footnote>
       <Footnote>
         Do Not Disturb, Focus and battery savers can silence a reminder. Let
         Daykeep through in your phone’s settings.
@@ -87,28 +90,26 @@ export function UpcomingRemindersScreen({
       onBack={() => navigation.goBack()}
       title="Upcoming reminders"
     >
-      <Stack gap="lg">
-        <ReminderProblemNotice />
-        {reminders?.length === 0 && (
-          <EmptyState
-            action={
-              expectsReminders
-                ? undefined
-                : {
-                    label: 'Add an event',
-                    onPress: () => navigation.navigate('EventEditor'),
-                    variant: 'tonal',
-                  }
-            }
-            icon={Bell}
-            message="Reminders for your calls and events will show here."
-            title="No reminders are set"
-          />
-        )}
-        {reminders !== null && reminders.length > 0 && (
-          <ReminderList reminders={reminders} />
-        )}
-      </Stack>
+      <ReminderProblemNotice />
+      {reminders?.length === 0 && (
+        <EmptyState
+          action={
+            expectsReminders
+              ? undefined
+              : {
+                  label: 'Add an event',
+                  onPress: () => navigation.navigate('EventEditor'),
+                  variant: 'tonal',
+                }
+          }
+          icon={Bell}
+          message="Call and event reminders show here."
+          title="No reminders are set"
+        />
+      )}
+      {reminders !== null && reminders.length > 0 && (
+        <ReminderList reminders={reminders} />
+      )}
     </StackScreen>
   );
 }

@@ -8,7 +8,7 @@ import { sumPayments } from './payments';
 
 const CHART_MONTH_COUNT = 6;
 
-export interface MonthlyTotal {
+interface MonthlyTotal {
   hours: number;
   month: LocalMonth;
   paidCents: number;

@@ -1,7 +1,17 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
 import Phone from 'lucide-react-native/icons/phone';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_GUTTER, SPACING } from '@/assets/theme/layout';
@@ -26,6 +36,9 @@ import { HistoryRow } from './HistoryRow';
 const FILTERS = ['all', 'tested', 'missed', 'excused', 'notCalled'] as const;
 const FILTER_LABELS = { all: 'All', ...CALL_OUTCOME_LABELS };
 
+/** Otherwise a new filter scrolls to a row that both filters share. */
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
 export function HistoryList(): ReactNode {
   const openCallSheet = useOpenCallSheet();
   const today = useAppSelector(selectToday);
@@ -36,6 +49,12 @@ export function HistoryList(): ReactNode {
     () => buildHistoryItems(loggedDates, callsByDate, filter),
     [loggedDates, callsByDate, filter],
   );
+
+  const listRef = useRef<FlashListRef<HistoryItem>>(null);
+  function changeFilter(nextFilter: HistoryFilter): void {
+    listRef.current?.scrollToOffset({ animated: false, offset: 0 });
+    setFilter(nextFilter);
+  }
 
   function renderItem({
     index,
@@ -83,7 +102,7 @@ export function HistoryList(): ReactNode {
         <FilterChips
           getOptionLabel={(option) => FILTER_LABELS[option]}
           label="Show"
-          onChange={setFilter}
+          onChange={changeFilter}
           options={FILTERS}
           value={filter}
         />
@@ -92,10 +111,10 @@ export function HistoryList(): ReactNode {
         contentContainerStyle={styles.content}
         data={items}
         getItemType={(item) => item.type}
-        // Another filter is another list, which starts at its top.
-        key={filter}
         keyExtractor={(item) => item.key}
         ListEmptyComponent={emptyState}
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        ref={listRef}
         renderItem={renderItem}
       />
     </>

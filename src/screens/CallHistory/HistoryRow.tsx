@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/molecules/ListRow';
-import { formatLongDate } from '@/domain/format/dates';
+import { formatShortDate } from '@/domain/format/dates';
 import { formatTime } from '@/domain/format/times';
 import type { LocalDate } from '@/domain/time/localDate';
 import { useAppSelector } from '@/hooks/store';
 import { useCallDay } from '@/hooks/useCallDay';
 import { useOpenCallSheet } from '@/screens/CallSheet/useOpenCallSheet';
-import { selectUses24HourClock } from '@/store/selectors';
+import { selectToday, selectUses24HourClock } from '@/store/selectors';
 
 const MAX_NOTE_PREVIEW_LENGTH = 80;
 
@@ -20,6 +20,7 @@ function formatNotePreview(note: string): string {
 
 export function HistoryRow({ date }: { date: LocalDate }): ReactNode {
   const openCallSheet = useOpenCallSheet();
+  const today = useAppSelector(selectToday);
   const uses24HourClock = useAppSelector(selectUses24HourClock);
   const { call, glyph, label } = useCallDay(date);
   const details = [
@@ -32,7 +33,7 @@ export function HistoryRow({ date }: { date: LocalDate }): ReactNode {
       caption={details.filter(Boolean).join(' · ')}
       glyph={glyph}
       onPress={() => openCallSheet(date)}
-      title={formatLongDate(date)}
+      title={formatShortDate(date, today)}
     />
   );
 }

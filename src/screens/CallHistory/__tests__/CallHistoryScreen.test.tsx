@@ -24,7 +24,7 @@ async function openHistory(device: TestDevice = { calls: CALLS }) {
 
 function getRowNames() {
   return screen
-    .queryAllByRole('button', { name: /^\w+day, / })
+    .queryAllByRole('button', { name: /^\w{3}, / })
     .map((row) => row.props.accessibilityLabel);
 }
 
@@ -40,16 +40,16 @@ test('calls and pending tests are listed latest first', async () => {
     ],
   });
   expect(getRowNames()).toEqual([
-    'Monday, January 4, Missed',
-    'Saturday, January 2, Test due',
-    'Thursday, December 31, Tested · 6:15 AM',
+    'Mon, Jan 4, Missed',
+    'Sat, Jan 2, Test due',
+    'Thu, Dec 31, 2026, Tested · 6:15 AM',
   ]);
 });
 
 test('a filter keeps only the matching calls and their month headers', async () => {
   await openHistory();
   await chooseOption('Missed');
-  expect(getRowNames()).toEqual(['Monday, January 4, Missed']);
+  expect(getRowNames()).toEqual(['Mon, Jan 4, Missed']);
   expect(screen.getByText('January 2027')).toBeVisible();
   expect(screen.queryByText('December 2026')).toBeNull();
 });
@@ -64,16 +64,16 @@ test('"Show all" clears a filter that has no match', async () => {
 test('a note is truncated to 80 characters on one line', async () => {
   await openHistory({ calls: [buildCall({ note: `a\n${'🙂'.repeat(90)}` })] });
   expect(getRowNames()).toEqual([
-    `Tuesday, January 12, Not called · a ${'🙂'.repeat(78)}…`,
+    `Tue, Jan 12, Not called · a ${'🙂'.repeat(78)}…`,
   ]);
 });
 
 test('a call edited from its row updates the row', async () => {
   await openHistory();
-  await pressButton('Monday, January 4, Missed');
+  await pressButton('Mon, Jan 4, Missed');
   await chooseOption('Excused');
   await pressButton('Save');
-  expect(getRowNames()).toContain('Monday, January 4, Excused');
+  expect(getRowNames()).toContain('Mon, Jan 4, Excused');
 });
 
 test('the empty state opens the call sheet for today', async () => {
@@ -82,7 +82,7 @@ test('the empty state opens the call sheet for today', async () => {
   await chooseOption('Tested');
   await pressButton('Save');
   expect(getRowNames()).toEqual([
-    expect.stringContaining('Tuesday, January 12, Tested'),
+    expect.stringContaining('Tue, Jan 12, Tested'),
   ]);
 });
 

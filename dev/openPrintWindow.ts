@@ -1,3 +1,6 @@
+/** Stands in for the share sheet: opens `html` in a tab, with the print dialog. */
 export function openPrintWindow(html: string): void {
-  window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+  const url = URL.createObjectURL(new Blob([html], { type: 'text/html' }));
+  const printWindow = window.open(url);
+  printWindow?.addEventListener('load', () => printWindow.print());
 }

@@ -1,0 +1,173 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildEvent } from '../builders';
+import { createTestServices } from '../createTestServices';
+import { readStoredRow } from '../readStoredRow';
+import {
+  launchApp,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+  runAndSettle,
+  typeText,
+} from '../renderApp';
+
+const LOCKED_DEVICE = { events: [buildEvent()], settings: { appLockOn: true } };
+const ON = { keychain: true, privacyScreen: true, records: true };
+const OFF = { keychain: false, privacyScreen: false, records: false };
+
+const queryLockScreen = () => screen.queryByText('Daykeep is locked');
+const getSwitch = () => screen.getByRole('switch', { name: 'App lock' });
+
+function readLockSetting(services) {
+  return {
+    keychain: services.secureStorage.items.get('appLockOn') === 'true',
+    privacyScreen: services.privacyScreen.isEnabled,
+    records: readStoredRow(services, 'settings').appLockOn,
+  };
+}
+
+async function launchWithResult(services, result) {
+  services.authenticator.result = result;
+  await launchApp(services);
+}
+
+describe('the switch', () => {
+  it.each([
+    [false, 'success', ON],
+    [false, 'cancelled', OFF],
+    [true, 'success', OFF],
+    [true, 'failed', ON],
+  ])('from %s with result %s stores %j', async (appLockOn, result, expected) => {
+    const services = await renderApp({ settings: { appLockOn } });
+    await openTab('Settings');
+    services.authenticator.result = result;
+
+    await pressControl('switch', 'App lock');
+
+    expect(readLockSetting(services)).toEqual(expected);
+  });
+
+  it('is disabled with a message until a passcode is set', async () => {
+    const services = await renderApp();
+    services.authenticator.isPasscodeSet = false;
+    await openTab('Settings');
+    expect(getSwitch()).toBeDisabled();
+    expect(screen.getByText('This phone has no passcode')).toBeVisible();
+
+    services.authenticator.isPasscodeSet = true;
+    await runAndSettle(() => services.lifecycle.setState('active'));
+    expect(getSwitch()).toBeEnabled();
+  });
+});
+
+it.each([
+  ['cancelled', /Still locked/],
+  ['failed', 'That did not work'],
+  ['lockedOut', 'Too many tries'],
+])('explains a %s prompt and offers a retry', async (result, message) => {
+  const services = createTestServices(LOCKED_DEVICE);
+  await launchWithResult(services, result);
+  expect(screen.getByText(message)).toBeVisible();
+
+  services.authenticator.result = 'success';
+  await pressButton('Unlock');
+  expect(queryLockScreen()).toBeNull();
+});
+
+it('opens with the passcode after re-enrollment invalidated the keychain', async () => {
+  const services = createTestServices(LOCKED_DEVICE);
+  services.secureStorage.failsReads = true;
+  services.secureStorage.failsWrites = true;
+
+  await launchWithResult(services, 'success');
+
+  expect(screen.getAllByText(/Review hearing/)[0]).toBeVisible();
+});
+
+describe('with the device passcode removed', () => {
+  async function launchWithoutPasscode() {
+    const services = createTestServices(LOCKED_DEVICE);
+    services.authenticator.isPasscodeSet = false;
+    await launchWithResult(services, 'failed');
+    return services;
+  }
+
+  it('opens with a notice', async () => {
+    await launchWithoutPasscode();
+
+    expect(screen.getByText('App lock is paused')).toBeVisible();
+    expect(screen.getAllByText(/Review hearing/)[0]).toBeVisible();
+  });
+
+  it('locks again once a passcode is set', async () => {
+    const services = await launchWithoutPasscode();
+
+    services.authenticator.isPasscodeSet = true;
+    await restartApp(services);
+
+    expect(queryLockScreen()).toBeVisible();
+  });
+
+  it('lets the lock be turned off', async () => {
+    const services = await launchWithoutPasscode();
+    await openTab('Settings');
+
+    await pressControl('switch', 'App lock');
+
+    expect(readLockSetting(services)).toEqual(OFF);
+  });
+});
+
+it('stays locked when the passcode check rejects', async () => {
+  const services = createTestServices(LOCKED_DEVICE);
+  services.authenticator.hasPasscode = () => Promise.reject(new Error('Busy.'));
+
+  await launchWithResult(services, 'cancelled');
+
+  expect(queryLockScreen()).toBeVisible();
+});
+
+describe('the two copies of the setting', () => {
+  it('lock when the keychain is unreadable', async () => {
+    const services = createTestServices(LOCKED_DEVICE);
+    services.secureStorage.failsReads = true;
+
+    await launchWithResult(services, 'cancelled');
+
+    expect(queryLockScreen()).toBeVisible();
+  });
+
+  it('lock, and are made equal, when only the keychain says locked', async () => {
+    const services = createTestServices();
+    services.secureStorage.items.set('appLockOn', 'true');
+
+    await launchWithResult(services, 'cancelled');
+
+    expect(queryLockScreen()).toBeVisible();
+    expect(readLockSetting(services)).toEqual(ON);
+  });
+
+  it('open first-run setup when the keychain item outlived an uninstall', async () => {
+    const services = createTestServices({ isFreshInstall: true });
+    services.secureStorage.items.set('appLockOn', 'true');
+
+    await launchWithResult(services, 'cancelled');
+
+    expect(screen.getByRole('button', { name: 'Get started' })).toBeVisible();
+    expect(readLockSetting(services)).toEqual(OFF);
+  });
+
+  it('are cleared by Delete all data', async () => {
+    const services = await renderApp(LOCKED_DEVICE);
+    await openTab('Settings');
+    await pressButton(/^Delete all data/);
+    await typeText('Type DELETE to confirm', 'DELETE');
+
+    await pressButton('Delete all data');
+
+    expect(readLockSetting(services)).toEqual(OFF);
+  });
+});

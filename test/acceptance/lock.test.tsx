@@ -66,12 +66,15 @@ describe('the timeout', () => {
   it.each([
     [59, false],
     [60, true],
-  ])('after %i s in background sets locked to %s', async (seconds, expected) => {
-    await leaveAppFor(await renderApp(LOCKED_DEVICE), seconds);
+  ])(
+    'after %i s in background sets locked to %s',
+    async (seconds, expected) => {
+      await leaveAppFor(await renderApp(LOCKED_DEVICE), seconds);
 
-    expect(queryLockScreen() !== null).toBe(expected);
-    expect(queryRecords().length === 0).toBe(expected);
-  });
+      expect(queryLockScreen() !== null).toBe(expected);
+      expect(queryRecords().length === 0).toBe(expected);
+    },
+  );
 
   it('locks when the clock is set back in background', async () => {
     const services = await renderApp(LOCKED_DEVICE);
@@ -90,7 +93,7 @@ describe('the timeout', () => {
   });
 
   it('does not run while the app is only inactive', async () => {
-    const { clock, lifecycle, authenticator } = await renderApp(LOCKED_DEVICE);
+    const { authenticator, clock, lifecycle } = await renderApp(LOCKED_DEVICE);
 
     await runAndSettle(() => {
       lifecycle.setState('inactive');

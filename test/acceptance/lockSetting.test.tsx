@@ -40,15 +40,18 @@ describe('the switch', () => {
     [false, 'cancelled', OFF],
     [true, 'success', OFF],
     [true, 'failed', ON],
-  ])('from %s with result %s stores %j', async (appLockOn, result, expected) => {
-    const services = await renderApp({ settings: { appLockOn } });
-    await openTab('Settings');
-    services.authenticator.result = result;
+  ])(
+    'from %s with result %s stores %j',
+    async (appLockOn, result, expected) => {
+      const services = await renderApp({ settings: { appLockOn } });
+      await openTab('Settings');
+      services.authenticator.result = result;
 
-    await pressControl('switch', 'App lock');
+      await pressControl('switch', 'App lock');
 
-    expect(readLockSetting(services)).toEqual(expected);
-  });
+      expect(readLockSetting(services)).toEqual(expected);
+    },
+  );
 
   it('is disabled with a message until a passcode is set', async () => {
     const services = await renderApp();

@@ -55,20 +55,21 @@ export function LockScreen(): ReactNode {
     >
       <Stack gap="xxl" style={styles.center}>
         <LockedLogo />
-        <Stack gap="sm">
+        <Stack gap="md" style={styles.text}>
           <AppText align="center" role="heading" variant="headline">
             Daykeep is locked
           </AppText>
-          <AppText align="center" color="onSurfaceVariant">
-            {failure === 'cancelled'
-              ? 'Still locked. Tap Unlock when you are ready.'
-              : 'Use your face, fingerprint or phone passcode to open it.'}
-          </AppText>
+          {failure === 'failed' || failure === 'lockedOut' ? (
+            <PromptFailureNotice failure={failure} />
+          ) : (
+            <AppText align="center" color="onSurfaceVariant">
+              {failure === 'cancelled'
+                ? 'Still locked. Tap Unlock when you are ready.'
+                : 'Use your face, fingerprint or passcode.'}
+            </AppText>
+          )}
         </Stack>
       </Stack>
-      {failure !== null && failure !== 'cancelled' && (
-        <PromptFailureNotice failure={failure} />
-      )}
     </ScreenFrame>
   );
 }
@@ -87,4 +88,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: SPACING.lg,
   },
+  text: { alignSelf: 'stretch' },
 });

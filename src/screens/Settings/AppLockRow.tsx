@@ -51,7 +51,7 @@ export function AppLockRow(): ReactNode {
   return (
     <View>
       <SwitchRow
-        caption="Face, fingerprint or phone passcode"
+        caption="Face, fingerprint or passcode"
         disabled={!hasPasscode && !isOn}
         glyph={{ color: 'teal', icon: Lock }}
         onChange={changeLock}

@@ -51,7 +51,10 @@ it('opens the paywall for a free user', async () => {
 
 it.each([
   ['Add as “Appointment”', { location: null, title: 'Appointment' }],
-  ['Show title and place', { location: 'Courtroom 4', title: 'Review hearing' }],
+  [
+    'Show title and place',
+    { location: 'Courtroom 4', title: 'Review hearing' },
+  ],
 ])('after the choice %s writes %j', async (choice, expectedText) => {
   const services = await launchEditor();
   await pressSwitch();

@@ -50,7 +50,8 @@ afterEach(() => {
 });
 
 it('acceptance check 10: after 2 min in background no data is visible until unlocked', async () => {
-  const services = await renderApp(LOCKED_DEVICE);
+  const services = createTestServices(LOCKED_DEVICE);
+  await launchApp(services);
 
   await leaveAppFor(services, 120);
   expect(queryLockScreen()).toBeVisible();
@@ -77,7 +78,8 @@ describe('the timeout', () => {
   );
 
   it('locks when the clock is set back in background', async () => {
-    const services = await renderApp(LOCKED_DEVICE);
+    const services = createTestServices(LOCKED_DEVICE);
+    await launchApp(services);
 
     await leaveApp(services, () =>
       services.clock.setLocalTime('2027-01-12T06:00'),
@@ -131,7 +133,8 @@ describe('a link', () => {
   });
 
   it('opens its sheet only after the unlock', async () => {
-    const services = await renderApp(LOCKED_DEVICE);
+    const services = createTestServices(LOCKED_DEVICE);
+    await launchApp(services);
     await leaveAppFor(services, 120);
 
     await runAndSettle(() =>
@@ -146,14 +149,15 @@ describe('a link', () => {
   });
 });
 
-describe('state behind the lock', () => {
-  async function typeEventDraft(services) {
-    await runAndSettle(() => services.linkOpener.incomingUrls.emit(EVENT_URL));
-    await typeText('Notes', 'Bring receipts');
-  }
+async function typeEventDraft(services) {
+  await runAndSettle(() => services.linkOpener.incomingUrls.emit(EVENT_URL));
+  await typeText('Notes', 'Bring receipts');
+}
 
+describe('state behind the lock', () => {
   it('keeps an editor draft', async () => {
-    const services = await renderApp(LOCKED_DEVICE);
+    const services = createTestServices(LOCKED_DEVICE);
+    await launchApp(services);
     await typeEventDraft(services);
 
     await leaveAppFor(services, 120);
@@ -164,7 +168,8 @@ describe('state behind the lock', () => {
   });
 
   it('keeps an open dialog', async () => {
-    const services = await renderApp(LOCKED_DEVICE);
+    const services = createTestServices(LOCKED_DEVICE);
+    await launchApp(services);
     await typeEventDraft(services);
     await pressButton('Back');
 
@@ -177,7 +182,8 @@ describe('state behind the lock', () => {
 
   it('keeps an open sheet when Android Back is pressed', async () => {
     const pressBack = emulateAndroidBack();
-    const services = await renderApp(LOCKED_DEVICE);
+    const services = createTestServices(LOCKED_DEVICE);
+    await launchApp(services);
     await pressButton('Log call');
 
     await leaveAppFor(services, 120);

@@ -8,7 +8,6 @@ import {
   openTab,
   pressButton,
   pressControl,
-  renderApp,
   restartApp,
   runAndSettle,
   typeText,
@@ -43,7 +42,8 @@ describe('the switch', () => {
   ])(
     'from %s with result %s stores %j',
     async (appLockOn, result, expected) => {
-      const services = await renderApp({ settings: { appLockOn } });
+      const services = createTestServices({ settings: { appLockOn } });
+      await launchApp(services);
       await openTab('Settings');
       services.authenticator.result = result;
 
@@ -54,7 +54,8 @@ describe('the switch', () => {
   );
 
   it('is disabled with a message until a passcode is set', async () => {
-    const services = await renderApp();
+    const services = createTestServices();
+    await launchApp(services);
     services.authenticator.isPasscodeSet = false;
     await openTab('Settings');
     expect(getSwitch()).toBeDisabled();
@@ -90,14 +91,14 @@ it('opens with the passcode after re-enrollment invalidated the keychain', async
   expect(screen.getAllByText(/Review hearing/)[0]).toBeVisible();
 });
 
-describe('with the device passcode removed', () => {
-  async function launchWithoutPasscode() {
-    const services = createTestServices(LOCKED_DEVICE);
-    services.authenticator.isPasscodeSet = false;
-    await launchWithResult(services, 'failed');
-    return services;
-  }
+async function launchWithoutPasscode() {
+  const services = createTestServices(LOCKED_DEVICE);
+  services.authenticator.isPasscodeSet = false;
+  await launchWithResult(services, 'failed');
+  return services;
+}
 
+describe('with the device passcode removed', () => {
   it('opens with a notice', async () => {
     await launchWithoutPasscode();
 
@@ -164,7 +165,8 @@ describe('the two copies of the setting', () => {
   });
 
   it('are cleared by Delete all data', async () => {
-    const services = await renderApp(LOCKED_DEVICE);
+    const services = createTestServices(LOCKED_DEVICE);
+    await launchApp(services);
     await openTab('Settings');
     await pressButton(/^Delete all data/);
     await typeText('Type DELETE to confirm', 'DELETE');

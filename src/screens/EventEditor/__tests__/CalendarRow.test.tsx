@@ -118,16 +118,16 @@ it('removes an item after the entitlement has expired', async () => {
   expect(getItems(services)).toEqual([]);
 });
 
-describe('with permission revoked after linking', () => {
-  async function editWithoutPermission() {
-    const services = await launchEditor(LINKED, 'granted');
-    await changeAccess(services, 'denied');
-    await typeText('Date', '1/25/2027');
-    await pressButton(/^Save/);
-    await openEditor(services);
-    return services;
-  }
+async function editWithoutPermission() {
+  const services = await launchEditor(LINKED, 'granted');
+  await changeAccess(services, 'denied');
+  await typeText('Date', '1/25/2027');
+  await pressButton(/^Save/);
+  await openEditor(services);
+  return services;
+}
 
+describe('with permission revoked after linking', () => {
   it('warns before any edit', async () => {
     await changeAccess(await launchEditor(LINKED, 'granted'), 'denied');
 

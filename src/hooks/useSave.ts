@@ -1,6 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import { showToast } from '@/components/organisms/Toast';
+import { hideToast, showToast } from '@/components/organisms/Toast';
 import { saveChanges } from '@/store/persistence/thunks';
 
 import { useAppDispatch } from './store';
@@ -22,6 +22,8 @@ type Save = (
 export function useSave(): Save {
   const dispatch = useAppDispatch();
   return async (actions, { message, undoActions } = {}) => {
+    // An earlier "Saved" or Undo must not seem to belong to this change.
+    hideToast();
     const isStored = await dispatch(saveChanges(...actions));
     if (isStored && message !== undefined) {
       showToast(message, {

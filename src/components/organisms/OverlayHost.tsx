@@ -3,6 +3,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { OverlayContext, type OpenOverlay } from '@/context/OverlayContext';
 
+import { hideToast } from './Toast';
+
 interface Overlay {
   element: ReactNode;
   id: number;
@@ -23,6 +25,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
       setOverlays((current) => current.filter((overlay) => overlay.id !== id)),
     );
     Keyboard.dismiss();
+    hideToast();
     setOverlays((current) => [...current, { element, id }]);
   }, []);
 

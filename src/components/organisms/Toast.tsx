@@ -37,6 +37,10 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   });
 }
 
+export function hideToast(): void {
+  hideMessage();
+}
+
 function Toast({
   message: { isError, message, onUndo },
 }: {
@@ -68,7 +72,7 @@ function Toast({
         <Button
           label="Undo"
           onPress={() => {
-            hideMessage();
+            hideToast();
             onUndo();
           }}
           variant="text"

@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '@/assets/theme/layout';
+import { SCREEN_GUTTER, SPACING } from '@/assets/theme/layout';
 
 import { AppText } from '../atoms/AppText';
 import { IconButton } from '../atoms/IconButton';
@@ -46,6 +46,6 @@ export function StackScreen({
 }
 
 const styles = StyleSheet.create({
-  header: { padding: SPACING.sm },
+  header: { padding: SPACING.sm, paddingRight: SCREEN_GUTTER },
   title: { flex: 1 },
 });

@@ -63,9 +63,9 @@ export interface EventDraft {
   newDate: LocalDate | null;
   newTime: LocalTime | null;
   notes: string | null;
+  remind: boolean;
   /** The dates after the first one. Empty when the event does not repeat. */
   repeatDates: LocalDate[];
-  remind: boolean;
   status: EventStatus;
   time: LocalTime;
   title: string;

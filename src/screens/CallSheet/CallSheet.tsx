@@ -67,7 +67,7 @@ export function CallSheet({ date, onClose }: Props): ReactNode {
         {...form.getFieldProps('note')}
         label="Note"
         multiline
-        placeholder="Confirmation number, who you spoke to"
+        placeholder="Confirmation number, who answered"
       />
       {call && <DeleteButton onPress={requestDelete} />}
     </Sheet>

@@ -65,7 +65,7 @@ export function StatusFields({ form, original }: Props): ReactNode {
             caption="Today will keep asking for it"
             glyph={EVENT_STATUS_GLYPHS.rescheduled}
             onChange={(isOn) => setValue('awaitsNewDate', isOn)}
-            title="I don’t know the new date yet"
+            title="No new date yet"
             value={values.awaitsNewDate}
           />
         </RowGroup>

@@ -19,7 +19,7 @@ import { selectConditions, selectProfile } from '@/store/selectors';
 function describeProfile({ colorAssigned, endDate, type }: Profile): string {
   const parts = [
     type && SUPERVISION_TYPE_LABELS[type],
-    endDate && `End date ${formatDateWithYear(endDate)}`,
+    endDate && `Until ${formatDateWithYear(endDate)}`,
     colorAssigned,
   ];
   return parts.filter(Boolean).join(' · ') || 'Term dates, test line and hours';

@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { PAYMENT_GLYPH, SERVICE_HOURS_GLYPH } from '@/components/glyphs';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
-import { formatAmount } from '@/domain/format/numbers';
-import { formatHoursProgress } from '@/domain/progress/hours';
+import { formatAmount, formatCount } from '@/domain/format/numbers';
 import { useAppSelector } from '@/hooks/store';
 import { selectCategoryBalances, selectHoursProgress } from '@/store/selectors';
 
@@ -20,7 +19,7 @@ export function QuickAddCard(): ReactNode {
   return (
     <RowGroup>
       <ListRow
-        caption={`${formatHoursProgress(hours)} logged so far`}
+        caption={`${formatCount(hours.done, 'hour')} so far`}
         glyph={SERVICE_HOURS_GLYPH}
         onPress={() => navigation.navigate('ServiceEntryEditor')}
         title="Log service hours"

@@ -22,7 +22,6 @@ export function AmountField(props: FieldProps<string>): ReactNode {
       keyboardType="decimal-pad"
       mask={createPermissiveMask}
       onBlur={showParsedAmount}
-      placeholder="0.00"
     />
   );
 }

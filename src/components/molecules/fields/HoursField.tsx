@@ -22,7 +22,6 @@ export function HoursField(props: FieldProps<string>): ReactNode {
       icon={Timer}
       keyboardType="decimal-pad"
       mask={createPermissiveMask}
-      placeholder="0"
       trailing={
         <>
           <IconButton

@@ -90,6 +90,8 @@ export default defineConfig(
       testingLibrary.configs['flat/react'],
     ],
     files: ['**/*.test.{ts,tsx}'],
+    // renderApp returns the stand-ins, not a render result.
+    settings: { 'testing-library/custom-renders': 'off' },
   },
   {
     // The control panel exists to change the stand-ins that it is given.

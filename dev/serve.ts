@@ -31,6 +31,7 @@ async function startPreview(): Promise<void> {
   await runServer(createPreviewConfig(port), {
     host: HOST,
     unstable_extraMiddleware: [servePage],
+    watch: true,
   });
   console.log(`Daykeep preview: http://${HOST}:${port}/dev/`);
 }

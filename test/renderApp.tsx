@@ -9,6 +9,13 @@ import { createTestServices, type TestDevice } from './createTestServices';
 
 type Name = RegExp | string;
 
+// Animation and toast timers fire only when a test advances them.
+beforeEach(() => {
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+});
+
 /** Runs `change`, then lets the promises that it started settle. */
 export async function runAndSettle(change: () => unknown = () => undefined) {
   await act(async () => {

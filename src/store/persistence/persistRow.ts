@@ -1,5 +1,5 @@
 import { createAction, type Reducer } from '@reduxjs/toolkit';
-import { persistReducer, type PersistedState } from 'redux-persist';
+import { FLUSH, persistReducer, type PersistedState } from 'redux-persist';
 
 import type { StoredRow } from './readRows';
 import { ROW_NAMES, ROW_SLICES, type RowName, type Rows } from './rows';
@@ -22,7 +22,7 @@ function rejectUnusedCall(): Promise<never> {
  */
 function createRowReducer(name: RowName, writer: RowWriter): Reducer {
   const sliceReducer = ROW_SLICES[name].reducer as Reducer<object>;
-  return persistReducer<object>(
+  const persistedReducer = persistReducer<object>(
     {
       getStoredState: () =>
         Promise.resolve(writer.getRow(name).data as PersistedState),
@@ -44,6 +44,11 @@ function createRowReducer(name: RowName, writer: RowWriter): Reducer {
         ? action.payload.data
         : sliceReducer(state, action),
   );
+  return (state: ReturnType<typeof persistedReducer> | undefined, action) => {
+    const nextState = persistedReducer(state, action);
+    // A flush copies every row's state, which would rerun every selector.
+    return action.type === FLUSH ? state : nextState;
+  };
 }
 
 export function createRowReducers(writer: RowWriter): RowReducers {

@@ -53,7 +53,7 @@ describe('when the disk is full', () => {
 });
 
 describe('a save that would take a row past 1.9 MB', () => {
-  const payments = Array.from({ length: 880 }, (_, index) =>
+  const payments = Array.from({ length: 888 }, (_, index) =>
     buildPayment({ id: String(1000 + index), notes: 'n'.repeat(2000) }),
   );
 
@@ -83,7 +83,7 @@ describe('a save that would take a row past 1.9 MB', () => {
     const services = await addOversizedPayment();
     await typeText('Notes', 'Short');
     await pressButton('Save');
-    expect(readStoredRow(services, 'payments').items).toHaveLength(881);
+    expect(readStoredRow(services, 'payments').items).toHaveLength(889);
   });
 });
 
@@ -111,6 +111,6 @@ test('an ordinary launch writes nothing', async () => {
   const services = await renderApp({ payments: [buildPayment()] });
   const writeCount = services.storage.writeCount;
   await restartApp(services);
-  await runAndSettle(() => new Promise((resolve) => setTimeout(resolve, 100)));
+  await runAndSettle(() => jest.advanceTimersByTime(1000));
   expect(services.storage.writeCount).toBe(writeCount);
 });

@@ -25,7 +25,7 @@ export async function printPdf(page: Page, html: string) {
   return sheets;
 }
 
-export type Sheets = Awaited<ReturnType<typeof printPdf>>;
+type Sheets = Awaited<ReturnType<typeof printPdf>>;
 
 /** Each sheet's text without whitespace, which line wrapping changes. */
 export function getSheetTexts(sheets: Sheets) {

@@ -12,13 +12,11 @@ const FAILURE_MESSAGES: Record<
   { message: string; title: string }
 > = {
   pageCountMismatch: {
-    message:
-      'Nothing was shared. Choose fewer dates or leave out your notes, then try again.',
+    message: 'Choose fewer dates, or leave out your notes.',
     title: 'The pages did not fit',
   },
   renderError: {
-    message:
-      'Your records are safe. Try again. If it still fails, choose fewer dates or free up space on your phone.',
+    message: 'Try again, or choose fewer dates.',
     title: 'The PDF was not made',
   },
   shareError: {

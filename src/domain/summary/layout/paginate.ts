@@ -38,7 +38,7 @@ export interface Fragment {
   section: Section;
 }
 
-export interface Pagination {
+interface Pagination {
   /** The height from the top of the header to the top of the footer. */
   bodyHeight: number;
   pages: Fragment[][];

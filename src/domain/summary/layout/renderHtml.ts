@@ -23,7 +23,7 @@ const WEEKDAY_HEADINGS = ALL_WEEKDAYS.map(
   (weekday) => `<div class="weekday">${formatShortWeekday(weekday)}</div>`,
 ).join('');
 
-export interface SummaryHtml {
+interface SummaryHtml {
   html: string;
   /** The number of sheets that `html` must print on. */
   pageCount: number;

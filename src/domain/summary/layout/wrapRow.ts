@@ -3,7 +3,7 @@ import { CELL_GAP, CONTENT_WIDTH } from './metrics';
 import { wrapText } from './wrapText';
 
 /** A row's estimated lines: those of its tallest cell, then its note's. */
-export interface WrappedRow {
+interface WrappedRow {
   cellLineCount: number;
   cellLines: string[][];
   lineCount: number;

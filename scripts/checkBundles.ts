@@ -8,8 +8,8 @@ import { runReactNativeCli } from './native/reactNativeCli';
 
 const OUTPUT_DIRECTORY = 'build/release';
 
-/** From React Native's Gradle plugin and its react-native-xcode.sh. */
-const HERMES_FLAGS = { android: ['-O', '-output-source-map'], ios: ['-O'] };
+/** What Gradle passes, and react-native-xcode.sh given ios/.xcode.env. */
+const HERMES_FLAGS = ['-O', '-output-source-map'];
 
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
@@ -47,14 +47,14 @@ function runHermesc(args: string[]): void {
 }
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-for (const [platform, flags] of Object.entries(HERMES_FLAGS)) {
+for (const platform of ['android', 'ios']) {
   const bundlePath = join(OUTPUT_DIRECTORY, `${platform}.js`);
   const bytecodePath = join(OUTPUT_DIRECTORY, `${platform}.hbc`);
   const problems = findBundleProblems(root, buildBundle(platform, bundlePath));
   runHermesc([
     '-w',
     '-emit-binary',
-    ...flags,
+    ...HERMES_FLAGS,
     '-out',
     bytecodePath,
     bundlePath,

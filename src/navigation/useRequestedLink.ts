@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import type { AppLink } from '@/domain/appLink';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { selectAreRecordsHidden } from '@/store/lock/selectors';
 import { selectIsFirstRun } from '@/store/selectors';
 import { setRequestedLink } from '@/store/slices/session';
 
@@ -45,12 +46,14 @@ export function useRequestedLink(
   const dispatch = useAppDispatch();
   const link = useAppSelector((state) => state.session.requestedLink);
   const isFirstRun = useAppSelector(selectIsFirstRun);
+  // A sheet opened behind the lock would take over Back and be announced.
+  const isLocked = useAppSelector(selectAreRecordsHidden);
   useEffect(() => {
-    if (isReady && link !== null) {
+    if (isReady && !isLocked && link !== null) {
       dispatch(setRequestedLink(null));
       if (!isFirstRun) {
         openLink(navigation, link);
       }
     }
-  }, [dispatch, isFirstRun, isReady, link, navigation]);
+  }, [dispatch, isFirstRun, isLocked, isReady, link, navigation]);
 }

@@ -5,7 +5,6 @@ import { saveChanges } from '../persistence/thunks';
 import { selectIsFirstRun } from '../selectors';
 import { setBackgroundedAt, setLockStatus } from '../slices/lock';
 import { updateSettings } from '../slices/settings';
-import { deferLinks } from './deferLinks';
 import { readTimestamp, unlockApp } from './thunks';
 
 export const startLockListener: StartListener = (store, services) => {
@@ -69,7 +68,6 @@ export const startLockListener: StartListener = (store, services) => {
     }
   }
 
-  const stopDeferringLinks = deferLinks(store);
   const unsubscribeFromLifecycle = lifecycle.subscribe((state) => {
     if (state === 'background') {
       handleBackground();
@@ -84,7 +82,6 @@ export const startLockListener: StartListener = (store, services) => {
   );
   return {
     stop: () => {
-      stopDeferringLinks();
       unsubscribeFromLifecycle();
       watcher.stop();
     },

@@ -3,7 +3,7 @@ import { persistStore, type Persistor } from 'redux-persist';
 
 import type { Services } from '@/services/Services';
 
-import { createRowReducers, restoreRow } from './persistence/persistRow';
+import { createRowReducers, replaceRow } from './persistence/persistRow';
 import { RowWriter } from './persistence/RowWriter';
 import { setWriteError } from './slices/storage';
 import { transientReducers } from './transientReducers';
@@ -11,13 +11,14 @@ import type { AppStore, ThunkExtra } from './types';
 
 export function createAppStore(services: Services): AppStore {
   const writer = new RowWriter(services.storage, {
-    onRowRefused: (row) => store.dispatch(restoreRow(row)),
-    onWriteSettled: (error) => store.dispatch(setWriteError(error)),
+    onErrorChanged: (error) => store.dispatch(setWriteError(error)),
+    onRowRefused: (row) => store.dispatch(replaceRow(row)),
   });
   let persistor: Persistor | undefined;
 
   const extraArgument: ThunkExtra = {
     persistence: {
+      dismissRefusals: () => writer.dismissRefusals(),
       flush: () => {
         // This stages the changed rows synchronously; the writer has the result.
         void persistor?.flush();

@@ -8,7 +8,7 @@ import { startLinkListener } from './listeners/linkListener';
 import type { Listener, StartListener } from './listeners/watchState';
 import { startLockListener } from './lock/lockListener';
 import { startPdfCacheListener } from './pdf/pdfCacheListener';
-import { loadRecords, saveChanges } from './persistence/thunks';
+import { loadRecords, retryWrites } from './persistence/thunks';
 import { startReminderListener } from './reminders/reminderListener';
 import type { AppStore } from './types';
 import { startWidgetListener } from './widgets/widgetListener';
@@ -27,13 +27,28 @@ export interface Runtime {
   stop: () => void;
   store: AppStore;
   /**
-   * Reads the clock, then resolves when the first load, the listeners and the
+   * Reads the clock, then resolves when the load, the listeners and the
    * writes are done. A headless task awaits this before the OS suspends it.
    */
   synchronize: () => Promise<void>;
+  /** Retries a failed load, and resolves when the load has ended either way. */
+  waitForLoad: () => Promise<void>;
 }
 
 const runtimes = new WeakMap<Services, Runtime>();
+
+function waitUntilLoadSettles(store: AppStore): Promise<void> {
+  return new Promise((resolve) => {
+    function resolveIfSettled(): void {
+      if (store.getState().storage.loadState.status !== 'loading') {
+        unsubscribe();
+        resolve();
+      }
+    }
+    const unsubscribe = store.subscribe(resolveIfSettled);
+    resolveIfSettled();
+  });
+}
 
 function startRuntime(services: Services): Runtime {
   const store = createAppStore(services);
@@ -47,7 +62,15 @@ function startRuntime(services: Services): Runtime {
       listeners = RECORD_LISTENERS.map((start) => start(store, services));
     }
   });
-  const firstLoad = store.dispatch(loadRecords());
+  void store.dispatch(loadRecords());
+
+  // A process can outlive a failed load by days, with no user to press Try again.
+  function waitForLoad(): Promise<void> {
+    if (store.getState().storage.loadState.status === 'unreadable') {
+      void store.dispatch(loadRecords());
+    }
+    return waitUntilLoadSettles(store);
+  }
 
   return {
     stop: () => {
@@ -62,10 +85,11 @@ function startRuntime(services: Services): Runtime {
     store,
     synchronize: async () => {
       store.dispatch(refreshClock());
-      await firstLoad;
+      await waitForLoad();
       await Promise.all(listeners.map((listener) => listener.waitUntilIdle()));
-      await store.dispatch(saveChanges());
+      await store.dispatch(retryWrites());
     },
+    waitForLoad,
   };
 }
 

@@ -9,14 +9,15 @@ import type { Services } from '@/services/Services';
 
 import type { StoredRow } from './persistence/readRows';
 import type { Rows } from './persistence/rows';
-import type { WriteError } from './slices/storage';
 import type { TransientState } from './transientReducers';
 
 export type RootState = Rows & TransientState;
 
 interface Persistence {
-  /** Resolves to null once the current state is stored. */
-  flush: () => Promise<WriteError | null>;
+  /** Clears the `rowTooLarge` error. */
+  dismissRefusals: () => void;
+  /** Resolves to whether the current state is stored. */
+  flush: () => Promise<boolean>;
   /** Puts `rows` into the state. Nothing is written before this. */
   start: (rows: readonly StoredRow[]) => Promise<void>;
 }

@@ -8,9 +8,9 @@ import { encodeRow, isRowTooLarge } from './rowFormat';
 import type { RowName } from './rows';
 
 interface WriterCallbacks {
+  onErrorChanged: (error: WriteError | null) => void;
   /** The state of `row.name` must return to `row.data`. */
   onRowRefused: (row: StoredRow) => void;
-  onWriteSettled: (error: WriteError | null) => void;
 }
 
 /**
@@ -20,10 +20,14 @@ interface WriterCallbacks {
 export class RowWriter {
   /** The latest data of each row that was loaded or accepted for writing. */
   private readonly acceptedRows = new Map<RowName, StoredRow>();
+  /** A name stays until its row is accepted again or the user dismisses it. */
   private readonly refusedRowNames = new Set<RowName>();
+  private readonly unrestoredRowNames = new Set<RowName>();
   private readonly unwrittenTextByKey = new Map<string, string>();
+  private hasWriteFailed = false;
   private isWriteQueued = false;
-  private lastWrite: Promise<WriteError | null> = Promise.resolve(null);
+  private lastWrite = Promise.resolve(true);
+  private reportedError: WriteError | null = null;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -44,7 +48,10 @@ export class RowWriter {
     return row;
   }
 
-  /** Unchanged data is skipped, so that a launch writes nothing. */
+  /**
+   * Unchanged data is skipped, so that a launch writes nothing. This can run
+   * inside a reducer, so it calls no callback.
+   */
   stageRow(name: RowName, data: object): void {
     const row = this.getRow(name);
     if (shallowEqual(row.data, data)) {
@@ -53,20 +60,47 @@ export class RowWriter {
     const text = encodeRow(data);
     if (isRowTooLarge(text)) {
       this.refusedRowNames.add(name);
+      this.unrestoredRowNames.add(name);
     } else {
+      this.refusedRowNames.delete(name);
       this.acceptedRows.set(name, { ...row, data });
       this.unwrittenTextByKey.set(row.key, text);
     }
     this.enqueueWrite();
   }
 
-  /** Resolves to null once every staged row is stored. Retries failed writes. */
-  flush(): Promise<WriteError | null> {
-    if (this.refusedRowNames.size === 0 && this.unwrittenTextByKey.size === 0) {
-      return Promise.resolve(null);
+  /** Resolves to whether every staged row is stored. Retries failed writes. */
+  async flush(): Promise<boolean> {
+    // Restoring before any await keeps the next save from including refused data.
+    const isAccepted = this.unrestoredRowNames.size === 0;
+    this.restoreRefusedRows();
+    if (this.unwrittenTextByKey.size === 0) {
+      return isAccepted;
     }
     this.enqueueWrite();
-    return this.lastWrite;
+    return (await this.lastWrite) && isAccepted;
+  }
+
+  dismissRefusals(): void {
+    this.refusedRowNames.clear();
+    this.reportError();
+  }
+
+  private reportError(): void {
+    const writeError = this.hasWriteFailed ? 'writeFailed' : null;
+    const error = this.refusedRowNames.size > 0 ? 'rowTooLarge' : writeError;
+    if (error !== this.reportedError) {
+      this.reportedError = error;
+      this.callbacks.onErrorChanged(error);
+    }
+  }
+
+  private restoreRefusedRows(): void {
+    for (const name of this.unrestoredRowNames) {
+      this.unrestoredRowNames.delete(name);
+      this.callbacks.onRowRefused(this.getRow(name));
+    }
+    this.reportError();
   }
 
   private enqueueWrite(): void {
@@ -80,13 +114,9 @@ export class RowWriter {
     });
   }
 
-  private async writeStagedRows(): Promise<WriteError | null> {
-    let error: WriteError | null = null;
-    for (const name of this.refusedRowNames) {
-      this.refusedRowNames.delete(name);
-      this.callbacks.onRowRefused(this.getRow(name));
-      error = 'rowTooLarge';
-    }
+  private async writeStagedRows(): Promise<boolean> {
+    this.restoreRefusedRows();
+    let isStored = true;
     for (const [key, text] of this.unwrittenTextByKey) {
       try {
         await this.storage.setItem(key, text);
@@ -94,10 +124,11 @@ export class RowWriter {
           this.unwrittenTextByKey.delete(key);
         }
       } catch {
-        error ??= 'writeFailed';
+        isStored = false;
       }
     }
-    this.callbacks.onWriteSettled(error);
-    return error;
+    this.hasWriteFailed = !isStored;
+    this.reportError();
+    return isStored;
   }
 }

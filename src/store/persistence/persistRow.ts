@@ -7,8 +7,9 @@ import type { RowWriter } from './RowWriter';
 
 type RowReducers = { [Name in RowName]: Reducer<Rows[Name]> };
 
-/** Undoes a change that the writer refused. */
-export const restoreRow = createAction<StoredRow>('storage/restoreRow');
+/** Sets the whole state of one row. */
+export const replaceRow =
+  createAction<Pick<StoredRow, 'data' | 'name'>>('storage/replaceRow');
 
 function rejectUnusedCall(): Promise<never> {
   return Promise.reject(
@@ -40,7 +41,7 @@ function createRowReducer(name: RowName, writer: RowWriter): Reducer {
       timeout: 0,
     },
     (state, action) =>
-      restoreRow.match(action) && action.payload.name === name
+      replaceRow.match(action) && action.payload.name === name
         ? action.payload.data
         : sliceReducer(state, action),
   );

@@ -10,27 +10,13 @@ import type { NotificationEvent } from '@/services/Notifier';
 import type { Services } from '@/services/Services';
 
 import { refreshClock } from '../listeners/clockListener';
-import { saveChanges } from '../persistence/thunks';
+import { retryWrites, saveChanges } from '../persistence/thunks';
 import { getRuntime } from '../runtime';
 import { selectNow } from '../selectors';
 import { saveCall } from '../slices/calls';
 import { requestReconciliation } from '../slices/reminderStatus';
 import { setRequestedLink } from '../slices/session';
-import type { AppStore, AppThunk } from '../types';
-
-/** Unlike `synchronize`, this does not wait for listeners that use the network. */
-function waitUntilLoadSettles(store: AppStore): Promise<void> {
-  return new Promise((resolve) => {
-    function resolveIfSettled(): void {
-      if (store.getState().storage.loadState.status !== 'loading') {
-        unsubscribe();
-        resolve();
-      }
-    }
-    const unsubscribe = store.subscribe(resolveIfSettled);
-    resolveIfSettled();
-  });
-}
+import type { AppThunk } from '../types';
 
 /** Resolves to whether the date on which `reminder` fired now has an entry. */
 function logAllClear(reminder: Reminder): AppThunk<Promise<boolean>> {
@@ -43,7 +29,8 @@ function logAllClear(reminder: Reminder): AppThunk<Promise<boolean>> {
     const date = getDate(getLastOccurrence(reminder, clock.now));
     const { byDate: callsByDate, pendingTests } = calls;
     if (isCallRecorded({ callsByDate, pendingTests }, date)) {
-      return true;
+      // The entry may be in the state only, after a failed write.
+      return dispatch(retryWrites());
     }
     return dispatch(
       saveChanges(
@@ -63,8 +50,8 @@ async function handleAllClear(
   reminder: Reminder,
   services: Services,
 ): Promise<void> {
-  const { store } = getRuntime(services);
-  await waitUntilLoadSettles(store);
+  const { store, waitForLoad } = getRuntime(services);
+  await waitForLoad();
   if (!(await store.dispatch(logAllClear(reminder)))) {
     // The press dismissed the reminder, which looks like a successful save.
     await services.notifier.display({

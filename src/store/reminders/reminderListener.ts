@@ -46,8 +46,8 @@ function getScheduleInput(state: RootState, capacity: number): ScheduleInput {
 function saveScheduledNotifications(
   reminders: readonly Reminder[],
   platformIds: ReadonlyMap<string, string>,
-): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+): AppThunk {
+  return (dispatch, getState) => {
     const items = reminders.map(
       ({ eventId, fireAt, id, kind }): ScheduledNotification => {
         const platformId = platformIds.get(id) ?? id;
@@ -61,7 +61,8 @@ function saveScheduledNotifications(
         storedItems.some((stored) => shallowEqual(item, stored)),
       );
     if (!isUnchanged) {
-      await dispatch(saveChanges(setScheduledNotifications(items)));
+      // Not awaited: a slow write must not delay the next reconciliation.
+      void dispatch(saveChanges(setScheduledNotifications(items)));
     }
   };
 }
@@ -103,7 +104,7 @@ export const startReminderListener: StartListener = (store, services) => {
     store.dispatch(
       updateReminderStatus({ hasFailed: !isComplete, pendingReminders }),
     );
-    await store.dispatch(
+    store.dispatch(
       saveScheduledNotifications(pendingReminders, reconciler.platformIds),
     );
     if (!isComplete) {

@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 
+import { isCallRecorded } from '@/domain/reminders/callReminders';
 import { MILLISECONDS_PER_MINUTE } from '@/domain/time/localDateTime';
+import { selectToday } from '@/store/selectors';
 
+import type { FakeClock } from '../../dev/FakeClock';
 import { defineCommand, restartProcess } from './command';
 import { waitUntilSettled, type Device } from './Device';
 import { createDateArbitrary, timeArbitrary } from './edits';
@@ -14,6 +17,20 @@ async function leaveAndReturn({ services }: Device, applyChange: () => void) {
   applyChange();
   await waitUntilSettled();
   services.lifecycle.setState('active');
+}
+
+/**
+ * A recorded call skips the second reminder, so no delivery marks its time. The
+ * next one is added on a new date or, as here, on a return to the foreground.
+ */
+function moveClock(device: Device, applyMove: (clock: FakeClock) => void) {
+  applyMove(device.services.clock);
+  const { byDate: callsByDate, pendingTests } = device.state.calls;
+  if (
+    isCallRecorded({ callsByDate, pendingTests }, selectToday(device.state))
+  ) {
+    device.services.lifecycle.setState('active');
+  }
 }
 
 function createClockCommands(startDate: string) {
@@ -31,16 +48,16 @@ function createClockCommands(startDate: string) {
       arbitrary: defineCommand(
         'advanceMinutes',
         fc.constantFrom(1, 45, 60, 420, 1440),
-        (minuteCount, _model, { services }) =>
-          services.clock.advance(minuteCount * MILLISECONDS_PER_MINUTE),
+        (minuteCount, _model, device) =>
+          moveClock(device, (clock) =>
+            clock.advance(minuteCount * MILLISECONDS_PER_MINUTE),
+          ),
       ),
       weight: 3,
     },
     {
-      arbitrary: defineCommand(
-        'setClock',
-        dateTime,
-        (now, _model, { services }) => services.clock.setLocalTime(now),
+      arbitrary: defineCommand('setClock', dateTime, (now, _model, device) =>
+        moveClock(device, (clock) => clock.setLocalTime(now)),
       ),
       weight: 2,
     },

@@ -96,8 +96,23 @@ export function createUserCommands(startDate: string) {
       edits.forEach((edit) => startSave(edit, model, device));
     }
   });
+  const saveDuringWrite = defineCommand(
+    'saveDuringWrite',
+    editsArbitrary,
+    async (edits, model, device) => {
+      if (canEdit(model, device)) {
+        device.holdWrites();
+        for (const edit of edits) {
+          startSave(edit, model, device);
+          await waitUntilSettled();
+        }
+        device.releaseWrites();
+      }
+    },
+  );
   return [
-    { arbitrary: save, weight: 12 },
+    { arbitrary: save, weight: 9 },
+    { arbitrary: saveDuringWrite, weight: 3 },
     defineCommand('tryAgain', fc.constant(null), (_input, _model, device) => {
       void device.dispatch(device.isLoaded ? saveChanges() : loadRecords());
     }),

@@ -2,11 +2,35 @@ import { getCallWeekdays } from '../calls/callDays';
 import type { CallsByDate, PendingTest } from '../records/call';
 import type { EventRecord } from '../records/event';
 import type { CallWeekdaysChange } from '../records/profile';
-import { getMonth, getWeekday, type LocalDate } from '../time/localDate';
+import {
+  getMonth,
+  getWeekday,
+  type LocalDate,
+  type LocalMonth,
+} from '../time/localDate';
 import { listMonthDates, shiftMonth } from './months';
 
 /** The longest run of unlogged call days that does not break the streak. */
 export const MAX_GAP_LENGTH = 3;
+
+/**
+ * The month at which the streak loop stops. With call weekdays a gap always
+ * stops it, so only a period without any needs the scan of every call.
+ */
+function findEarliestMonth(
+  callsByDate: CallsByDate,
+  weekdaysChanges: readonly CallWeekdaysChange[],
+): LocalMonth {
+  if (weekdaysChanges.every(({ weekdays }) => weekdays.length > 0)) {
+    return '';
+  }
+  return getMonth(
+    Object.keys(callsByDate).reduce(
+      (earliest, date) => (date < earliest ? date : earliest),
+      '9999-12-31',
+    ),
+  );
+}
 
 /**
  * The days with outcome tested or not called, from `today` back to the last
@@ -20,20 +44,18 @@ export function countTestedStreak(
   today: LocalDate,
 ): number {
   const pendingDates = new Set(pendingTests.map(({ callDate }) => callDate));
-  // Without call weekdays no gap occurs, so the earliest call ends the loop.
-  let unvisitedCallCount = Object.keys(callsByDate).length;
+  const earliestMonth = findEarliestMonth(callsByDate, weekdaysChanges);
   let streak = 0;
   let gapLength = 0;
   let weekday = getWeekday(today);
   let month = getMonth(today);
-  while (unvisitedCallCount > 0) {
+  while (month >= earliestMonth) {
     for (const date of listMonthDates(month).reverse()) {
       if (date > today) {
         continue;
       }
       const outcome = callsByDate[date]?.outcome;
       if (outcome !== undefined) {
-        unvisitedCallCount -= 1;
         streak += outcome === 'notCalled' || outcome === 'tested' ? 1 : 0;
         gapLength = 0;
       } else if (pendingDates.has(date)) {

@@ -3,9 +3,11 @@ module.exports = {
     // Release bundles write nothing to the device log, libraries included.
     production: { plugins: ['transform-remove-console'] },
   },
-  plugins: [
-    ['module-resolver', { alias: { '@': './src' } }],
-    'react-native-worklets/plugin',
+  overrides: [
+    { plugins: ['react-compiler'], test: './src' },
+    // The worklets plugin must run after the compiler.
+    { plugins: ['react-native-worklets/plugin'] },
   ],
+  plugins: [['module-resolver', { alias: { '@': './src' } }]],
   presets: ['module:@react-native/babel-preset'],
 };

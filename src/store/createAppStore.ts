@@ -1,4 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
+import { setAutoFreeze } from 'immer';
 import { persistStore, type Persistor } from 'redux-persist';
 
 import type { Services } from '@/services/Services';
@@ -8,6 +9,10 @@ import { RowWriter } from './persistence/RowWriter';
 import { setWriteError } from './slices/storage';
 import { transientReducers } from './transientReducers';
 import type { AppStore, ThunkExtra } from './types';
+
+// Freezing walks every record of a row on its first change, which more than
+// doubles the time to log a call.
+setAutoFreeze(false);
 
 export function createAppStore(services: Services): AppStore {
   const writer = new RowWriter(services.storage, {

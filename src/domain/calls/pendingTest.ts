@@ -27,7 +27,7 @@ export function resolvePendingTest(
     calledAt: getPendingCallTime(pendingTest),
     createdAt: now,
     date: pendingTest.callDate,
-    note: pendingTest.note ?? null,
+    note: pendingTest.note,
     outcome,
   };
 }

@@ -42,7 +42,7 @@ export const pendingTestSchema = z.object({
   createdAt: dateTimeSchema,
   dueAt: dateTimeSchema,
   /** Becomes the note of the call that ends the pending test. */
-  note: notesSchema.nullish(),
+  note: notesSchema.nullable(),
 });
 
 export type ColorCall = z.infer<typeof colorCallSchema>;

@@ -3,6 +3,7 @@ import notifee, {
   AuthorizationStatus,
   EventType,
   type Event,
+  type EventDetail,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
@@ -135,6 +136,16 @@ function getEventType({
   return type === EventType.DELIVERED ? 'delivered' : null;
 }
 
+/**
+ * notifee also reports an action press that started the headless task as the
+ * initial notification. That press must not open a screen at the next launch.
+ */
+async function getLaunchPress(): Promise<Event> {
+  const detail: EventDetail = (await notifee.getInitialNotification()) ?? {};
+  const isActionPress = detail.pressAction?.id === ALL_CLEAR_ACTION_ID;
+  return { detail: isActionPress ? {} : detail, type: EventType.PRESS };
+}
+
 export function createNativeNotifier(): Notifier {
   const deliveredKeys = new Set<string>();
   let unsubscribeFromForeground: (() => void) | undefined;
@@ -155,12 +166,7 @@ export function createNativeNotifier(): Notifier {
     notifee.onBackgroundEvent(forwardEvent);
     // iOS queues the press that launched the app as an event; Android does not.
     if (IS_ANDROID) {
-      void notifee.getInitialNotification().then((initial) =>
-        forwardEvent({
-          detail: { notification: initial?.notification },
-          type: EventType.PRESS,
-        }),
-      );
+      void getLaunchPress().then(forwardEvent);
     }
   }
 

@@ -1,4 +1,4 @@
-import type { Notification } from '@notifee/react-native';
+import type { EventDetail, Notification } from '@notifee/react-native';
 import type * as ReactNative from 'react-native';
 
 import type * as NotifierModule from '../notifier';
@@ -11,7 +11,7 @@ function createNativeModule(platform: 'android' | 'ios') {
     alarm: 1,
     authorizationStatus: 1,
     displayed: [] as { notification: Notification }[],
-    initialNotification: null as { notification: Notification } | null,
+    initialNotification: null as EventDetail | null,
     isChannelBlocked: false,
     isChannelCreated: false,
     triggers: new Map<

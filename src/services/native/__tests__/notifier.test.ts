@@ -168,6 +168,18 @@ describe('on Android only', () => {
     expect(event).toEqual({ reminder: buildReminder(), type: 'pressed' });
   });
 
+  test('the action press that started the process is not reported as a press', async () => {
+    const { device, notification, notifier } = await scheduleOn('android');
+    device.initialNotification = {
+      notification,
+      pressAction: { id: 'all-clear' },
+    };
+    const handler = jest.fn();
+    notifier.setEventHandler(handler);
+    await new Promise((resolve) => setImmediate(resolve));
+    expect(handler).not.toHaveBeenCalled();
+  });
+
   test('the headless task awaits the handler', async () => {
     const { notification, notifier, runHeadlessTask } =
       await scheduleOn('android');

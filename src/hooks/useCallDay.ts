@@ -17,6 +17,8 @@ interface CallDay {
   call?: ColorCall;
   /** Undefined for a day without a call or a pending test. */
   glyph?: Glyph;
+  /** Whether `date` is a call day. */
+  isDue: boolean;
   label: string;
 }
 
@@ -25,17 +27,18 @@ export function useCallDay(date: LocalDate): CallDay {
   const call = useAppSelector((state) => selectCall(state, date));
   const pendingTest = useAppSelector((state) => selectPendingTest(state, date));
   const { callWeekdaysChanges } = useAppSelector(selectProfile);
+  const isDue = isCallDay(callWeekdaysChanges, date);
+
   if (call) {
     return {
       call,
       glyph: CALL_OUTCOME_GLYPHS[call.outcome],
+      isDue,
       label: CALL_OUTCOME_LABELS[call.outcome],
     };
   }
   if (pendingTest) {
-    return { glyph: PENDING_TEST_GLYPH, label: PENDING_TEST_LABEL };
+    return { glyph: PENDING_TEST_GLYPH, isDue, label: PENDING_TEST_LABEL };
   }
-  return {
-    label: isCallDay(callWeekdaysChanges, date) ? 'Not logged' : 'No call',
-  };
+  return { isDue, label: isDue ? 'Not logged' : 'No call' };
 }

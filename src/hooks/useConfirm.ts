@@ -1,3 +1,4 @@
+import PencilOff from 'lucide-react-native/icons/pencil-off';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { useShowDialog } from '@/components/organisms/Dialog';
@@ -22,6 +23,7 @@ export function useConfirm(): Confirmations {
       (await showDialog({
         actions: [{ label: 'Discard', value: true, variant: 'danger' }],
         cancelLabel: 'Keep editing',
+        glyph: { color: 'warning', icon: PencilOff },
         message: 'Your changes have not been saved.',
         title: 'Discard changes?',
       })) ?? false,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { ColorName, Theme } from '@/assets/theme/colors';
-import { RADII, SPACING } from '@/assets/theme/layout';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/assets/theme/layout';
 import { useTheme } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
@@ -14,6 +14,8 @@ export type ButtonVariant =
   'danger' | 'primary' | 'secondary' | 'text' | 'tonal';
 
 export interface ButtonProps {
+  /** Lines the label up with the text above the button. */
+  alignStart?: boolean;
   busy?: boolean;
   caption?: string;
   /** Smaller text and height, for a button inside a card or header. */
@@ -27,6 +29,9 @@ export interface ButtonProps {
   onPress: () => unknown;
   variant?: ButtonVariant;
 }
+
+/** A large label grows to 28 pt, the size of body text at 200%. */
+const MAX_LARGE_LABEL_SCALE = 1.75;
 
 const TEXT_COLORS: Record<ButtonVariant, ColorName> = {
   danger: 'error',
@@ -51,6 +56,7 @@ function getBackgroundColor(variant: ButtonVariant, theme: Theme): string {
 }
 
 export function Button({
+  alignStart,
   busy,
   caption,
   compact,
@@ -77,6 +83,7 @@ export function Button({
         isSmall ? styles.small : styles.large,
         variant === 'text' && styles.text,
         grow && styles.grow,
+        alignStart && styles.start,
         { backgroundColor: getBackgroundColor(variant, theme) },
       ]}
     >
@@ -88,8 +95,9 @@ export function Button({
       )}
       <View style={styles.labels}>
         <AppText
-          align={caption === undefined ? 'center' : undefined}
+          align={alignStart || caption !== undefined ? undefined : 'center'}
           color={textColor}
+          maxFontSizeMultiplier={isSmall ? undefined : MAX_LARGE_LABEL_SCALE}
           variant={isSmall ? 'bodyStrong' : 'subtitle'}
         >
           {label}
@@ -121,5 +129,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xl,
   },
   small: { borderRadius: RADII.control, paddingHorizontal: SPACING.md },
-  text: { minWidth: 44, paddingHorizontal: 0 },
+  start: { justifyContent: 'flex-start' },
+  text: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 0 },
 });

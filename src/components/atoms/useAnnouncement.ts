@@ -9,3 +9,19 @@ export function useAnnouncement(message: string | undefined): void {
     }
   }, [message]);
 }
+
+const mountCounts = new Map<string, number>();
+
+/** Speaks `message` once, also when several mounted screens show it. */
+export function useSharedAnnouncement(message: string): void {
+  useEffect(() => {
+    const mountCount = mountCounts.get(message) ?? 0;
+    mountCounts.set(message, mountCount + 1);
+    if (mountCount === 0) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+    return () => {
+      mountCounts.set(message, (mountCounts.get(message) ?? 1) - 1);
+    };
+  }, [message]);
+}

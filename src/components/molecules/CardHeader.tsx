@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../atoms/AppText';
 import type { Glyph } from '../atoms/Icon';
-import { IconBadge } from '../atoms/IconBadge';
+import { LeadingBadge } from '../atoms/LeadingBadge';
 import { Row, Stack } from '../atoms/Stack';
 
 interface Props {
@@ -21,8 +22,8 @@ export function CardHeader({
 }: Props): ReactNode {
   return (
     <Row gap="sm" wrap>
-      <Row style={{ flexGrow: 1, maxWidth: '100%' }}>
-        {glyph && <IconBadge {...glyph} />}
+      <Row style={styles.titles}>
+        {glyph && <LeadingBadge {...glyph} />}
         <Stack style={{ flexShrink: 1 }}>
           <AppText color="onSurfaceVariant" variant="overline">
             {overline}
@@ -32,7 +33,13 @@ export function CardHeader({
           </AppText>
         </Stack>
       </Row>
-      {accessory}
+      {accessory && <Stack style={styles.accessory}>{accessory}</Stack>}
     </Row>
   );
 }
+
+// On one line the titles take the free width. A wrapped accessory fills its line.
+const styles = StyleSheet.create({
+  accessory: { flexGrow: 1 },
+  titles: { flexGrow: 1000, maxWidth: '100%' },
+});

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '../atoms/AppText';
 import type { Glyph } from '../atoms/Icon';
-import { IconBadge } from '../atoms/IconBadge';
+import { LeadingBadge } from '../atoms/LeadingBadge';
 import { Row, Stack } from '../atoms/Stack';
 
 export interface Fact {
@@ -17,7 +17,7 @@ export function FactList({ facts }: { facts: readonly Fact[] }): ReactNode {
     <Stack gap="xl">
       {facts.map(({ glyph, text, title }) => (
         <Row align="flex-start" key={title}>
-          <IconBadge {...glyph} />
+          <LeadingBadge {...glyph} />
           <Stack gap="xs" grow>
             <AppText role="heading" variant="subtitle">
               {title}

@@ -8,12 +8,15 @@ import { RowContent, type RowContentProps } from './RowContent';
 interface Props extends RowContentProps {
   /** What a screen reader says for `accessory`. */
   accessoryLabel?: string;
+  /** For a row that shows and hides the fields under it. */
+  isExpanded?: boolean;
   onPress: () => unknown;
 }
 
 /** A row that opens something. It has a chevron unless it has an accessory. */
 export function ListRow({
   accessoryLabel,
+  isExpanded,
   onPress,
   ...content
 }: Props): ReactNode {
@@ -21,7 +24,7 @@ export function ListRow({
     .filter(Boolean)
     .join(', ');
   return (
-    <Touchable label={label} onPress={onPress}>
+    <Touchable aria-expanded={isExpanded} label={label} onPress={onPress}>
       <RowContent
         control={!content.accessory && <Icon icon={ChevronRight} size={18} />}
         {...content}

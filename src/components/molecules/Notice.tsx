@@ -5,24 +5,24 @@ import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/assets/theme/colors';
 import { RADII, SPACING } from '@/assets/theme/layout';
+import { useHasLargeText } from '@/context/LargeTextContext';
 import { useTheme } from '@/context/ThemeContext';
 
 import { AppText } from '../atoms/AppText';
 import { Button } from '../atoms/Button';
 import { Icon } from '../atoms/Icon';
 import { Row, Stack } from '../atoms/Stack';
-import { useAnnouncement } from '../atoms/useAnnouncement';
+import { useSharedAnnouncement } from '../atoms/useAnnouncement';
 
 interface Props {
   action?: { label: string; onPress: () => unknown };
-  /** An `error` notice is announced when it appears. */
   color?: ColorName;
   icon?: LucideIcon;
   message?: string;
   title: string;
 }
 
-/** A lasting message about a state, with the action that changes it. */
+/** A lasting message about a state, with the action that changes it. It is announced. */
 export function Notice({
   action,
   color = 'warning',
@@ -30,26 +30,35 @@ export function Notice({
   message,
   title,
 }: Props): ReactNode {
-  const { tints } = useTheme();
-  const isError = color === 'error';
-  useAnnouncement(isError ? [title, message].join('. ') : undefined);
+  const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
+  useSharedAnnouncement(message === undefined ? title : `${title}. ${message}`);
   return (
     <Row
       align="flex-start"
-      role={isError ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: tints[color] }]}
+
+      style={[
+        styles.notice,
+        { backgroundColor: colors.surface, borderColor: colors[color] },
+      ]}
     >
-      <Icon color={color} icon={icon} />
+      {!hasLargeText && <Icon color={color} icon={icon} />}
       <Stack gap="xs" grow>
-        <AppText variant="bodyStrong">{title}</AppText>
-        {message !== undefined && (
-          <AppText color="onSurfaceVariant" variant="caption">
-            {message}
-          </AppText>
-        )}
+        <Stack
+          accessible
+          gap="xs"
+          role={color === 'error' ? 'alert' : undefined}
+        >
+          <AppText variant="bodyStrong">{title}</AppText>
+          {message !== undefined && (
+            <AppText color="onSurfaceVariant" variant="caption">
+              {message}
+            </AppText>
+          )}
+        </Stack>
         {action && (
           <Row style={styles.action}>
-            <Button {...action} variant="text" />
+            <Button {...action} alignStart variant="text" />
           </Row>
         )}
       </Stack>
@@ -59,5 +68,5 @@ export function Notice({
 
 const styles = StyleSheet.create({
   action: { marginBottom: -SPACING.md, marginTop: -SPACING.xs },
-  notice: { borderRadius: RADII.card, padding: SPACING.lg },
+  notice: { borderRadius: RADII.card, borderWidth: 1, padding: SPACING.lg },
 });

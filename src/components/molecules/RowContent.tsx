@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/assets/theme/layout';
+import { useHasLargeText } from '@/context/LargeTextContext';
 
 import { AppText } from '../atoms/AppText';
 import type { Glyph } from '../atoms/Icon';
@@ -18,7 +19,7 @@ export interface RowContentProps {
   title: string;
 }
 
-/** The layout of a row: icon, title, caption and what follows them. */
+/** The layout of a row: icon, title, caption and what follows them. Large text stacks them, without the icon. */
 export function RowContent({
   accessory,
   caption,
@@ -26,17 +27,33 @@ export function RowContent({
   glyph,
   title,
 }: RowContentProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const titleText = <AppText variant="bodyStrong">{title}</AppText>;
+  const captionText = caption !== undefined && (
+    <AppText color="onSurfaceVariant" variant="caption">
+      {caption}
+    </AppText>
+  );
+
+  if (hasLargeText) {
+    return (
+      <Stack gap="xs" style={styles.row}>
+        <Row spread>
+          {titleText}
+          {control}
+        </Row>
+        {captionText}
+        {accessory && <Row>{accessory}</Row>}
+      </Stack>
+    );
+  }
   return (
     <Row style={styles.row}>
       {glyph && <IconBadge {...glyph} />}
-      <Row gap="xs" grow wrap>
+      <Row gap="xs" grow style={styles.body} wrap>
         <Stack style={styles.text}>
-          <AppText variant="bodyStrong">{title}</AppText>
-          {caption !== undefined && (
-            <AppText color="onSurfaceVariant" variant="caption">
-              {caption}
-            </AppText>
-          )}
+          {titleText}
+          {captionText}
         </Stack>
         {accessory}
       </Row>
@@ -46,6 +63,7 @@ export function RowContent({
 }
 
 const styles = StyleSheet.create({
+  body: { columnGap: SPACING.sm },
   row: { flexGrow: 1, paddingVertical: SPACING.md },
-  text: { flexBasis: 120, flexGrow: 1, flexShrink: 1, gap: 2 },
+  text: { flexBasis: 112, flexGrow: 1, flexShrink: 1, gap: 2 },
 });

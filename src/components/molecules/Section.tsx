@@ -16,7 +16,7 @@ export function Section({ children, title }: Props): ReactNode {
       <AppText color="onSurfaceVariant" role="heading" variant="overline">
         {title}
       </AppText>
-      {children}
+      <Stack gap="lg">{children}</Stack>
     </Stack>
   );
 }

@@ -5,12 +5,15 @@ import { Touchable } from '../atoms/Touchable';
 import { RowContent, type RowContentProps } from './RowContent';
 
 interface Props extends Omit<RowContentProps, 'control'> {
+  /** What a screen reader says for `accessory`. */
+  accessoryLabel?: string;
   disabled?: boolean;
   onChange: (value: boolean) => unknown;
   value: boolean;
 }
 
 export function SwitchRow({
+  accessoryLabel,
   disabled,
   onChange,
   value,
@@ -18,7 +21,9 @@ export function SwitchRow({
 }: Props): ReactNode {
   return (
     <Touchable
-      accessibilityHint={content.caption}
+      accessibilityHint={[accessoryLabel, content.caption]
+        .filter(Boolean)
+        .join(', ')}
       aria-checked={value}
       disabled={disabled}
       label={content.title}

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/assets/theme/layout';
+import { useHasLargeText } from '@/context/LargeTextContext';
 import { useOpenOverlay } from '@/context/OverlayContext';
 import { useTheme } from '@/context/ThemeContext';
 
@@ -18,7 +19,7 @@ import { Scrim } from '../molecules/Scrim';
 interface DialogOptions<Value> {
   actions: readonly { label: string; value: Value; variant?: ButtonVariant }[];
   cancelLabel?: string;
-  glyph?: Glyph;
+  glyph: Glyph;
   message: string;
   title: string;
 }
@@ -36,6 +37,7 @@ function Dialog<Value>({
   title,
 }: Props<Value>): ReactNode {
   const { colors, floatingShadow } = useTheme();
+  const hasLargeText = useHasLargeText();
   const insets = useSafeAreaInsets();
   const cancel = (): void => onAnswer(null);
   useAnnouncement(title);
@@ -52,14 +54,16 @@ function Dialog<Value>({
           styles.dialog,
           {
             backgroundColor: colors.surface,
+            borderColor: colors.outlineVariant,
             boxShadow: floatingShadow,
+            marginHorizontal: hasLargeText ? SPACING.xs : 24,
             marginVertical: insets.top + SPACING.lg,
           },
         ]}
       >
         <ScrollView contentContainerStyle={styles.content}>
           <Stack gap="sm" style={styles.text}>
-            {glyph && <IconBadge {...glyph} round size={56} />}
+            {!hasLargeText && <IconBadge {...glyph} round size={56} />}
             <AppText align="center" role="heading" variant="title">
               {title}
             </AppText>
@@ -106,7 +110,7 @@ export function useShowDialog(): ShowDialog {
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'center' },
   content: { gap: SPACING.sm, padding: SPACING.xl },
-  dialog: { borderRadius: RADII.sheet, flexShrink: 1, marginHorizontal: 24 },
+  dialog: { borderRadius: RADII.sheet, borderWidth: 1, flexShrink: 1 },
   text: {
     alignItems: 'center',
     paddingBottom: SPACING.md,

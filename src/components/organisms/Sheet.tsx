@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { use, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -11,14 +11,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { RADII, SCREEN_GUTTER, SPACING } from '@/assets/theme/layout';
-import { ScreenNoticeContext } from '@/context/ScreenNoticeContext';
+import { MAX_FONT_SCALES } from '@/assets/theme/typography';
 import { useTheme } from '@/context/ThemeContext';
 
 import { Appear } from '../atoms/Appear';
 import { AppText } from '../atoms/AppText';
 import { IconButton } from '../atoms/IconButton';
 import { Row, Stack } from '../atoms/Stack';
+import { useAnnouncement } from '../atoms/useAnnouncement';
 import { FormScrollView } from '../molecules/FormScrollView';
+import { ScreenNotice } from '../molecules/ScreenNotice';
 import { Scrim } from '../molecules/Scrim';
 
 const DISMISS_DISTANCE = 80;
@@ -42,7 +44,9 @@ export function Sheet({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const notice = use(ScreenNoticeContext);
+
+  useAnnouncement(title);
+
   const dragOffset = useSharedValue(0);
   const dragGesture = usePanGesture({
     activeOffsetY: SPACING.sm,
@@ -92,7 +96,12 @@ export function Sheet({
                     {title}
                   </AppText>
                   {subtitle !== undefined && (
-                    <AppText color="onSurfaceVariant">{subtitle}</AppText>
+                    <AppText
+                      color="onSurfaceVariant"
+                      maxFontSizeMultiplier={MAX_FONT_SCALES.title}
+                    >
+                      {subtitle}
+                    </AppText>
                   )}
                 </Stack>
                 <IconButton icon={X} label="Close" onPress={onClose} />
@@ -103,10 +112,10 @@ export function Sheet({
             {children}
           </FormScrollView>
           {footer !== undefined && (
-            <Stack gap="sm" style={styles.footer}>
-              {notice}
-              {footer}
-            </Stack>
+            <>
+              <ScreenNotice />
+              <View style={styles.footer}>{footer}</View>
+            </>
           )}
         </Animated.View>
       </Appear>

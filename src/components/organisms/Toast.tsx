@@ -10,7 +10,7 @@ import FlashMessage, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/assets/theme/layout';
-import { useTheme } from '@/context/ThemeContext';
+import { DarkThemeProvider, useTheme } from '@/context/ThemeContext';
 
 import { Appear } from '../atoms/Appear';
 import { AppText } from '../atoms/AppText';
@@ -55,7 +55,7 @@ function Toast({
         styles.toast,
         {
           backgroundColor: colors.surfaceRaised,
-          borderColor: colors.outlineVariant,
+          borderColor: colors.outline,
           boxShadow: floatingShadow,
           pointerEvents: onUndo ? 'auto' : 'none',
         },
@@ -86,11 +86,13 @@ export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      <FlashMessage
-        animated={false}
-        MessageComponent={Toast}
-        position="bottom"
-      />
+      <DarkThemeProvider>
+        <FlashMessage
+          animated={false}
+          MessageComponent={Toast}
+          position="bottom"
+        />
+      </DarkThemeProvider>
     </View>
   );
 }

@@ -1,13 +1,13 @@
-import { use, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_GUTTER, SPACING } from '@/assets/theme/layout';
-import { ScreenNoticeContext } from '@/context/ScreenNoticeContext';
 import { useTheme } from '@/context/ThemeContext';
 
 import { Stack } from '../atoms/Stack';
 import { FormScrollView } from '../molecules/FormScrollView';
+import { ScreenNotice } from '../molecules/ScreenNotice';
 
 export interface ScreenFrameProps {
   children: ReactNode;
@@ -33,7 +33,7 @@ export function ScreenFrame({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const notice = use(ScreenNoticeContext);
+
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView
@@ -44,7 +44,7 @@ export function ScreenFrame({
       ]}
     >
       {header}
-      {notice !== null && <View style={styles.notice}>{notice}</View>}
+      <ScreenNotice />
       {hasOwnScroll ? (
         <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>
           {children}
@@ -78,5 +78,4 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.xs },
   fill: { flex: 1 },
   footer: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.md },
-  notice: { paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.sm },
 });

@@ -1,28 +1,32 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SCREEN_GUTTER, SPACING } from '@/assets/theme/layout';
+import { useHasLargeText } from '@/context/LargeTextContext';
 
 import { AppText } from '../atoms/AppText';
 import { IconButton } from '../atoms/IconButton';
 import { Row } from '../atoms/Stack';
+import { DeleteButton } from '../molecules/DeleteButton';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
 interface Props extends ScreenFrameProps {
-  /** A button at the right of the title. */
-  accessory?: ReactNode;
   onBack: () => void;
+  /** Adds a Delete button at the right of the title. */
+  onDelete?: () => unknown;
   title: string;
 }
 
 /** A pushed screen: a back button and a title over its content. */
 export function StackScreen({
-  accessory,
   onBack,
+  onDelete,
   title,
   ...frameProps
 }: Props): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <ScreenFrame
       {...frameProps}
@@ -38,7 +42,18 @@ export function StackScreen({
           <AppText role="heading" style={styles.title} variant="title">
             {title}
           </AppText>
-          {accessory}
+          {onDelete &&
+            (hasLargeText ? (
+              <IconButton
+                color="error"
+                icon={Trash}
+                label="Delete"
+                onPress={onDelete}
+                size={24}
+              />
+            ) : (
+              <DeleteButton onPress={onDelete} />
+            ))}
         </Row>
       }
     />

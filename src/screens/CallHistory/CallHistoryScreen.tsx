@@ -1,10 +1,9 @@
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/molecules/EmptyState';
 import { StackScreen } from '@/components/templates/StackScreen';
 import { useAppSelector } from '@/hooks/store';
 import type { RootScreenProps } from '@/navigation/routes';
+import { ProLockedState } from '@/screens/Paywall/ProLockedState';
 import { selectIsPro } from '@/store/selectors';
 
 import { HistoryList } from './HistoryList';
@@ -23,16 +22,7 @@ export function CallHistoryScreen({
       {isPro ? (
         <HistoryList />
       ) : (
-        <EmptyState
-          action={{
-            label: 'Go Pro',
-            onPress: () => navigation.navigate('Paywall'),
-          }}
-          color="violet"
-          icon={Lock}
-          message="All your calls are still saved on this phone."
-          title="Call history is part of Pro"
-        />
+        <ProLockedState title="Call history is part of Pro" />
       )}
     </StackScreen>
   );

@@ -12,7 +12,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SCREEN_GUTTER, SPACING } from '@/assets/theme/layout';
 import { AppText } from '@/components/atoms/AppText';
@@ -98,31 +98,40 @@ export function HistoryList(): ReactNode {
 
   return (
     <>
-      <View style={styles.filters}>
-        <FilterChips
-          getOptionLabel={(option) => FILTER_LABELS[option]}
-          label="Show"
-          onChange={changeFilter}
-          options={FILTERS}
-          value={filter}
+      {loggedDates.length > 0 && (
+        <View style={styles.filters}>
+          <FilterChips
+            getOptionLabel={(option) => FILTER_LABELS[option]}
+            label="Show"
+            onChange={changeFilter}
+            options={FILTERS}
+            value={filter}
+          />
+        </View>
+      )}
+      {items.length === 0 ? (
+        <ScrollView contentContainerStyle={[styles.content, styles.empty]}>
+          {emptyState}
+        </ScrollView>
+      ) : (
+        <FlashList
+          contentContainerStyle={styles.content}
+          data={items}
+          getItemType={(item) => item.type}
+          keyExtractor={(item) => item.key}
+
+          maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+          ref={listRef}
+          renderItem={renderItem}
         />
-      </View>
-      <FlashList
-        contentContainerStyle={styles.content}
-        data={items}
-        getItemType={(item) => item.type}
-        keyExtractor={(item) => item.key}
-        ListEmptyComponent={emptyState}
-        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-        ref={listRef}
-        renderItem={renderItem}
-      />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.xl, paddingHorizontal: SCREEN_GUTTER },
+  empty: { flexGrow: 1 },
   filters: { paddingBottom: SPACING.xs, paddingHorizontal: SCREEN_GUTTER },
   month: { paddingVertical: SPACING.md },
 });

@@ -6,6 +6,7 @@ import { AppText } from '@/components/atoms/AppText';
 import { IconBadge } from '@/components/atoms/IconBadge';
 import { Touchable } from '@/components/atoms/Touchable';
 import { CALL_OUTCOME_GLYPHS } from '@/components/glyphs';
+import { useHasLargeText } from '@/context/LargeTextContext';
 import { useTheme } from '@/context/ThemeContext';
 import {
   CALL_OUTCOME_CAPTIONS,
@@ -21,6 +22,7 @@ interface Props {
 
 export function OutcomePicker({ onChange, value }: Props): ReactNode {
   const { colors, tints } = useTheme();
+  const hasLargeText = useHasLargeText();
   return (
     <View aria-label="Outcome" role="radiogroup" style={styles.grid}>
       {CALL_OUTCOMES.map((outcome) => {
@@ -36,6 +38,7 @@ export function OutcomePicker({ onChange, value }: Props): ReactNode {
             role="radio"
             style={[
               styles.option,
+              hasLargeText && styles.fullWidth,
               isSelected
                 ? {
                     backgroundColor: tints[glyph.color],
@@ -48,12 +51,14 @@ export function OutcomePicker({ onChange, value }: Props): ReactNode {
             ]}
           >
             <IconBadge {...glyph} round size={36} />
-            <AppText style={styles.label} variant="subtitle">
-              {CALL_OUTCOME_LABELS[outcome]}
-            </AppText>
-            <AppText color="onSurfaceVariant" variant="caption">
-              {CALL_OUTCOME_CAPTIONS[outcome]}
-            </AppText>
+            <View style={styles.text}>
+              <AppText variant="subtitle">
+                {CALL_OUTCOME_LABELS[outcome]}
+              </AppText>
+              <AppText color="onSurfaceVariant" variant="caption">
+                {CALL_OUTCOME_CAPTIONS[outcome]}
+              </AppText>
+            </View>
           </Touchable>
         );
       })}
@@ -62,13 +67,16 @@ export function OutcomePicker({ onChange, value }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  fullWidth: { alignItems: 'center', flexBasis: '100%', flexDirection: 'row' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  label: { marginTop: SPACING.sm },
+
   option: {
     borderRadius: RADII.card,
     borderWidth: 2,
     flexBasis: '44%',
     flexGrow: 1,
+    gap: SPACING.sm,
     padding: SPACING.md,
   },
+  text: { flexShrink: 1 },
 });

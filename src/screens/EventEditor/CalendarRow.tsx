@@ -72,13 +72,15 @@ export function CalendarRow({ onChange, value }: Props): ReactNode {
     }
   }
 
+  const isLocked = !isPro && !value;
   const visibleText = showDetails
     ? 'Shows the title and place'
     : 'Shows as “Appointment”';
   return (
     <View>
       <SwitchRow
-        accessory={!isPro && !value && <ProBadge />}
+        accessory={isLocked && <ProBadge />}
+        accessoryLabel={isLocked ? 'Pro' : undefined}
         caption={value ? visibleText : undefined}
         glyph={GLYPH}
         onChange={(isOn) => (isOn ? turnOn() : onChange(false))}

@@ -2,7 +2,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, type ReactNode } from 'react';
 
 import { ChipGroup } from '@/components/molecules/ChipGroup';
-import { DeleteButton } from '@/components/molecules/DeleteButton';
 import { FieldPair } from '@/components/molecules/fields/FieldPair';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { TimeField } from '@/components/molecules/fields/TimeField';
@@ -90,11 +89,9 @@ export function EventEditor({
   const statusFields = <StatusFields form={form} original={original} />;
   return (
     <StackScreen
-      accessory={
-        original && <DeleteButton onPress={() => deleteEvent(original)} />
-      }
       footer={<SaveButton onSave={saveEvent} result={form.result} />}
       onBack={onBack}
+      onDelete={original && (() => deleteEvent(original))}
       title={original ? 'Edit event' : 'New event'}
     >
       {initialStatus && statusFields}

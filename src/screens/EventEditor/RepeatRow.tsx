@@ -121,6 +121,7 @@ export function RepeatRow({
         caption={describeRepeat({ form, original })}
         control={<Icon icon={isOpen ? ChevronUp : ChevronDown} size={18} />}
         glyph={GLYPH}
+        isExpanded={isOpen}
         onPress={() => setIsOpenedByUser(!isOpen)}
         title="Repeat"
       />

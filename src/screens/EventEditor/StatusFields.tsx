@@ -62,7 +62,7 @@ export function StatusFields({ form, original }: Props): ReactNode {
       {asksNewDate && (
         <RowGroup>
           <SwitchRow
-            caption="Today will keep asking for it"
+            caption="Daykeep will keep asking for it"
             glyph={EVENT_STATUS_GLYPHS.rescheduled}
             onChange={(isOn) => setValue('awaitsNewDate', isOn)}
             title="No new date yet"

@@ -50,7 +50,11 @@ export function useEventActions(
     return showDialog({
       actions: [
         { label: 'This one', value: [] },
-        { label: 'This and later ones', value: changedOccurrences },
+        {
+          label: 'This and later ones',
+          value: changedOccurrences,
+          variant: 'tonal',
+        },
       ],
       glyph: { color: 'accent', icon: Repeat },
       message: 'This event repeats. Notes and status change only for this one.',

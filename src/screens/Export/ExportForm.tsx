@@ -1,3 +1,4 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 
@@ -87,7 +88,8 @@ export function ExportForm(frameProps: {
       />
       <RowGroup>
         <SwitchRow
-          caption="They may hold private details."
+          caption="They may hold private details"
+          glyph={{ color: 'violet', icon: NotebookPen }}
           onChange={setIncludesNotes}
           title="Include my notes"
           value={includesNotes}

@@ -1,10 +1,9 @@
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/molecules/EmptyState';
 import { StackScreen } from '@/components/templates/StackScreen';
 import { useAppSelector } from '@/hooks/store';
 import type { RootScreenProps } from '@/navigation/routes';
+import { ProLockedState } from '@/screens/Paywall/ProLockedState';
 import { selectIsPro } from '@/store/selectors';
 
 import { ExportForm } from './ExportForm';
@@ -18,16 +17,7 @@ export function ExportScreen({
     <ExportForm {...frameProps} />
   ) : (
     <StackScreen {...frameProps}>
-      <EmptyState
-        action={{
-          label: 'Go Pro',
-          onPress: () => navigation.navigate('Paywall'),
-        }}
-        color="violet"
-        icon={Lock}
-        message="All your records are still saved on this phone."
-        title="The summary PDF is part of Pro"
-      />
+      <ProLockedState title="The summary PDF is part of Pro" />
     </StackScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { ChipGroup } from '@/components/molecules/ChipGroup';
+import { FieldPair } from '@/components/molecules/fields/FieldPair';
 import { DateField } from '@/components/organisms/DateField';
 import { toDateInput } from '@/domain/input/date';
 import { RANGE_PRESETS, type RangePreset } from '@/domain/summary/dateRange';
@@ -45,18 +46,20 @@ export function RangeFields({
         options={RANGE_PRESETS}
         value={matchingPreset ?? null}
       />
-      <DateField
-        {...form.getFieldProps('from', 'to')}
-        label="First day"
-        maxDate={today}
-        today={today}
-      />
-      <DateField
-        {...form.getFieldProps('to')}
-        label="Last day"
-        maxDate={today}
-        today={today}
-      />
+      <FieldPair>
+        <DateField
+          {...form.getFieldProps('from', 'to')}
+          label="First day"
+          maxDate={today}
+          today={today}
+        />
+        <DateField
+          {...form.getFieldProps('to')}
+          label="Last day"
+          maxDate={today}
+          today={today}
+        />
+      </FieldPair>
     </>
   );
 }

@@ -9,12 +9,15 @@ import { Button } from '@/components/atoms/Button';
 import { IconBadge } from '@/components/atoms/IconBadge';
 import { Logo } from '@/components/atoms/Logo';
 import { Stack } from '@/components/atoms/Stack';
+import { useAnnouncement } from '@/components/atoms/useAnnouncement';
 import { ScreenFrame } from '@/components/templates/ScreenFrame';
 import { useTheme } from '@/context/ThemeContext';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { unlockApp } from '@/store/lock/thunks';
 
 import { PromptFailureNotice } from './PromptFailureNotice';
+
+const TITLE = 'Daykeep is locked';
 
 function LockedLogo(): ReactNode {
   const { colors } = useTheme();
@@ -32,6 +35,8 @@ function LockedLogo(): ReactNode {
 export function LockScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const { failure, status } = useAppSelector((state) => state.lock);
+
+  useAnnouncement(status === 'locked' ? TITLE : undefined);
 
   if (status !== 'locked') {
     return (
@@ -57,7 +62,7 @@ export function LockScreen(): ReactNode {
         <LockedLogo />
         <Stack gap="md" style={styles.text}>
           <AppText align="center" role="heading" variant="headline">
-            Daykeep is locked
+            {TITLE}
           </AppText>
           {failure === 'failed' || failure === 'lockedOut' ? (
             <PromptFailureNotice failure={failure} />

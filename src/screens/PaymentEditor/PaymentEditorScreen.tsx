@@ -2,7 +2,6 @@ import Receipt from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactNode } from 'react';
 
 import { ChipGroup } from '@/components/molecules/ChipGroup';
-import { DeleteButton } from '@/components/molecules/DeleteButton';
 import { AmountField } from '@/components/molecules/fields/AmountField';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { Footnote } from '@/components/molecules/Footnote';
@@ -67,7 +66,6 @@ export function PaymentEditorScreen({
 
   return (
     <StackScreen
-      accessory={original && <DeleteButton onPress={requestDelete} />}
       footer={
         <SaveButton
           onSave={(fields) =>
@@ -77,6 +75,7 @@ export function PaymentEditorScreen({
         />
       }
       onBack={() => navigation.goBack()}
+      onDelete={original && requestDelete}
       title={original ? 'Edit payment' : 'New payment'}
     >
       <ChipGroup

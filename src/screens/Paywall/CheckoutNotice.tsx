@@ -3,7 +3,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { useAnnouncement } from '@/components/atoms/useAnnouncement';
 import { Notice } from '@/components/molecules/Notice';
 import { useAppSelector } from '@/hooks/store';
 
@@ -36,7 +35,7 @@ const STATUS_NOTICES: Partial<Record<CheckoutStatus, NoticeProps>> = {
     color: 'accent',
     icon: Info,
     message: 'You were not charged.',
-    title: 'Purchase canceled',
+    title: 'Purchase cancelled',
   },
   nothingToRestore: {
     color: 'accent',
@@ -64,7 +63,6 @@ export function CheckoutNotice({
   );
   const notice =
     STATUS_NOTICES[status] ?? (isPending ? PENDING_NOTICE : undefined);
-  // Notice announces only errors.
-  useAnnouncement(notice?.color === 'error' ? undefined : notice?.title);
+
   return notice && <Notice {...notice} />;
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
-import { IconBadge } from '@/components/atoms/IconBadge';
+import { LeadingBadge } from '@/components/atoms/LeadingBadge';
 import { Row, Stack } from '@/components/atoms/Stack';
 import type { ProductId } from '@/services/Billing';
 
@@ -31,7 +31,7 @@ export function CurrentPlanCard({ onManage, productId }: Props): ReactNode {
   return (
     <Card borderColor="success">
       <Row align="flex-start">
-        <IconBadge color="success" icon={BadgeCheck} size={36} />
+        <LeadingBadge color="success" icon={BadgeCheck} size={36} />
         <Stack gap="xs" grow>
           <AppText variant="subtitle">{title}</AppText>
           <AppText color="onSurfaceVariant" variant="caption">

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/atoms/AppText';
 import { Card } from '@/components/atoms/Card';
 import type { Glyph } from '@/components/atoms/Icon';
-import { IconBadge } from '@/components/atoms/IconBadge';
+import { LeadingBadge } from '@/components/atoms/LeadingBadge';
 import { Row, Stack } from '@/components/atoms/Stack';
 
 const FEATURES: readonly { caption: string; glyph: Glyph; title: string }[] = [
@@ -44,7 +44,7 @@ export function FeatureList(): ReactNode {
     <Card>
       {FEATURES.map(({ caption, glyph, title }) => (
         <Row accessible key={title}>
-          <IconBadge {...glyph} size={36} />
+          <LeadingBadge {...glyph} size={36} />
           <Stack grow>
             <AppText variant="bodyStrong">{title}</AppText>
             <AppText color="onSurfaceVariant" variant="caption">

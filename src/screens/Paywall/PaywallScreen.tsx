@@ -1,3 +1,4 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -27,6 +28,7 @@ import { useOnUpgrade } from './useOnUpgrade';
 const CANCEL_ANNUAL_DIALOG = {
   actions: [{ label: 'Manage subscription', value: true }],
   cancelLabel: 'Later',
+  glyph: { color: 'success', icon: BadgeCheck } as const,
   message: 'Your annual plan keeps renewing until you cancel it in the store.',
   title: 'You have the lifetime plan',
 };

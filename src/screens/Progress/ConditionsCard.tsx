@@ -3,7 +3,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/atoms/AppText';
-import { IconBadge } from '@/components/atoms/IconBadge';
+import { LeadingBadge } from '@/components/atoms/LeadingBadge';
 import { Row } from '@/components/atoms/Stack';
 import { useAppSelector } from '@/hooks/store';
 import { selectTrackedConditions } from '@/store/progress/selectors';
@@ -28,7 +28,7 @@ export function ConditionsCard(): ReactNode {
       )}
       {conditions.map(({ id, text }) => (
         <Row key={id}>
-          <IconBadge color="accent" icon={Pin} round size={28} />
+          <LeadingBadge color="accent" icon={Pin} round size={28} />
           <AppText>{text}</AppText>
         </Row>
       ))}

@@ -18,7 +18,7 @@ interface TotalProps {
 
 function Total({ count, glyph, label }: TotalProps): ReactNode {
   return (
-    <Row gap="sm" style={{ flexGrow: 1, maxWidth: '100%', minWidth: '46%' }}>
+    <Row gap="sm" style={{ maxWidth: '100%', minWidth: '47%' }}>
       <IconBadge {...glyph} round size={32} />
       <AppText color="onSurfaceVariant">
         <AppText variant="subtitle">{formatNumber(count)}</AppText> {label}

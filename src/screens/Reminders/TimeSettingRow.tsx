@@ -1,9 +1,9 @@
 import ClockIcon from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/atoms/Button';
 import { TimeField } from '@/components/molecules/fields/TimeField';
 import { ListRow } from '@/components/molecules/ListRow';
+import { SaveButton } from '@/components/molecules/SaveButton';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useOpenOverlay } from '@/context/OverlayContext';
 import { formatTime } from '@/domain/format/times';
@@ -11,7 +11,7 @@ import { parseTime, toTimeInput, type TimeInput } from '@/domain/input/time';
 import type { LocalTime } from '@/domain/time/localDateTime';
 import { useAppSelector } from '@/hooks/store';
 import { useParsedForm } from '@/hooks/useParsedForm';
-import { useSave } from '@/hooks/useSave';
+import { useSheetForm } from '@/hooks/useSheetForm';
 import { selectUses24HourClock } from '@/store/selectors';
 import { updateSettings } from '@/store/slices/settings';
 
@@ -27,34 +27,30 @@ function TimeSettingSheet({
   onClose,
   title,
 }: Props & { onClose: () => void }): ReactNode {
-  const save = useSave();
   const time = useAppSelector((state) => state.settings[name]);
   const uses24HourClock = useAppSelector(selectUses24HourClock);
-  const { getFieldProps, result } = useParsedForm<
-    { time: TimeInput },
-    { time: LocalTime }
-  >(
+  const form = useParsedForm<{ time: TimeInput }, { time: LocalTime }>(
     { time: toTimeInput(time, uses24HourClock) },
     { time: (values) => parseTime(values.time, uses24HourClock) },
   );
 
-  async function saveTime(): Promise<void> {
-    const actions = result && [updateSettings({ [name]: result.time })];
-    if (actions && (await save(actions, { message: 'Saved' }))) {
-      onClose();
-    }
-  }
+  const { requestClose, saveForm } = useSheetForm(form, onClose);
 
   return (
     <Sheet
       footer={
-        <Button disabled={result === null} label="Save" onPress={saveTime} />
+        <SaveButton
+          onSave={(fields) =>
+            saveForm([updateSettings({ [name]: fields.time })])
+          }
+          result={form.result}
+        />
       }
-      onClose={onClose}
+      onClose={requestClose}
       title={title}
     >
       <TimeField
-        {...getFieldProps('time')}
+        {...form.getFieldProps('time')}
         hint={hint}
         label="Time"
         uses24HourClock={uses24HourClock}

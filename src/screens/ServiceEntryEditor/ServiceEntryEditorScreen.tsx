@@ -1,7 +1,6 @@
 import Building from 'lucide-react-native/icons/building';
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { DeleteButton } from '@/components/molecules/DeleteButton';
 import { HoursField } from '@/components/molecules/fields/HoursField';
 import { TextField } from '@/components/molecules/fields/TextField';
 import { SaveButton } from '@/components/molecules/SaveButton';
@@ -64,7 +63,6 @@ export function ServiceEntryEditorScreen({
 
   return (
     <StackScreen
-      accessory={original && <DeleteButton onPress={requestDelete} />}
       footer={
         <SaveButton
           onSave={(fields) =>
@@ -74,6 +72,7 @@ export function ServiceEntryEditorScreen({
         />
       }
       onBack={() => navigation.goBack()}
+      onDelete={original && requestDelete}
       title={original ? 'Edit hours' : 'Service hours'}
     >
       <HoursField {...form.getFieldProps('hours', 'date')} label="Hours" />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_SIZE } from '@/assets/theme/layout';
+import { MIN_TOUCH_SIZE, SPACING } from '@/assets/theme/layout';
 import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/atoms/Stack';
@@ -16,13 +17,13 @@ function HeaderRow({
   title: string;
 }): ReactNode {
   return (
-    <Row
-      gap="xs"
-      spread
-      style={{ alignContent: 'center', minHeight: MIN_TOUCH_SIZE }}
-      wrap
-    >
-      <AppText color="onSurfaceVariant" role="heading" variant="overline">
+    <Row gap="xs" spread style={styles.row} wrap>
+      <AppText
+        color="onSurfaceVariant"
+        role="heading"
+        style={styles.text}
+        variant="overline"
+      >
         {title}
       </AppText>
       {children}
@@ -37,7 +38,7 @@ export function MonthHeaderRow({ header }: { header: MonthHeader }): ReactNode {
   ];
   return (
     <HeaderRow title={formatMonth(header.month)}>
-      <AppText color="onSurfaceVariant" variant="caption">
+      <AppText color="onSurfaceVariant" style={styles.text} variant="caption">
         {totals.filter(Boolean).join(' · ')}
       </AppText>
     </HeaderRow>
@@ -67,3 +68,8 @@ export function UpcomingHeaderRow({
     </HeaderRow>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { alignContent: 'center', minHeight: MIN_TOUCH_SIZE, rowGap: 0 },
+  text: { paddingVertical: SPACING.sm },
+});

@@ -46,7 +46,11 @@ export function ComingUpCard(): ReactNode {
   return (
     <Card style={{ gap: 0, paddingVertical: SPACING.xs }}>
       <Row gap="xs" spread wrap>
-        <AppText role="heading" variant="subtitle">
+        <AppText
+          role="heading"
+          style={{ paddingVertical: SPACING.sm }}
+          variant="subtitle"
+        >
           Coming up
         </AppText>
         <Button

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { ColorName } from '@/assets/theme/colors';
 import { AppText } from '@/components/atoms/AppText';
 import { Card } from '@/components/atoms/Card';
-import { IconBadge } from '@/components/atoms/IconBadge';
+import { LeadingBadge } from '@/components/atoms/LeadingBadge';
 import { Row, Stack } from '@/components/atoms/Stack';
 import { EVENT_KIND_GLYPHS } from '@/components/glyphs';
 import { formatDateTime } from '@/domain/format/times';
@@ -32,7 +32,7 @@ export function EventQuestionCard({
   return (
     <Card borderColor={borderColor}>
       <Row>
-        <IconBadge {...EVENT_KIND_GLYPHS[event.kind]} />
+        <LeadingBadge {...EVENT_KIND_GLYPHS[event.kind]} />
         <Stack grow>
           <Row gap="xs" spread wrap>
             <AppText role="heading" variant="subtitle">

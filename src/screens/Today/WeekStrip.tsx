@@ -4,14 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '@/assets/theme/layout';
 import { AppText } from '@/components/atoms/AppText';
-import { Icon, type Glyph } from '@/components/atoms/Icon';
+import { Icon } from '@/components/atoms/Icon';
 import { IconBadge } from '@/components/atoms/IconBadge';
 import { Touchable } from '@/components/atoms/Touchable';
-import { CALL_OUTCOME_GLYPHS, PENDING_TEST_GLYPH } from '@/components/glyphs';
 import { useTheme } from '@/context/ThemeContext';
-import { isCallDay } from '@/domain/calls/callDays';
 import { formatLongDate, formatShortWeekday } from '@/domain/format/dates';
-import { CALL_OUTCOME_LABELS } from '@/domain/records/call';
 import {
   addDays,
   getDateParts,
@@ -19,8 +16,9 @@ import {
   type LocalDate,
 } from '@/domain/time/localDate';
 import { useAppSelector } from '@/hooks/store';
+import { useCallDay } from '@/hooks/useCallDay';
 import { useOpenCallSheet } from '@/screens/CallSheet/useOpenCallSheet';
-import { selectCall, selectPendingTest, selectToday } from '@/store/selectors';
+import { selectToday } from '@/store/selectors';
 
 const DAY_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
 const MARKER_SIZE = 34;
@@ -58,25 +56,11 @@ function EmptyMarker({
 
 function Day({ date, isToday }: DayProps): ReactNode {
   const openCallSheet = useOpenCallSheet();
-  const call = useAppSelector((state) => selectCall(state, date));
-  const pendingTest = useAppSelector((state) => selectPendingTest(state, date));
-  const isDue = useAppSelector((state) =>
-    isCallDay(state.profile.callWeekdaysChanges, date),
-  );
-
-  let glyph: Glyph | undefined;
-  let status = isDue ? 'Not logged' : 'No call';
-  if (call) {
-    glyph = CALL_OUTCOME_GLYPHS[call.outcome];
-    status = CALL_OUTCOME_LABELS[call.outcome];
-  } else if (pendingTest) {
-    glyph = PENDING_TEST_GLYPH;
-    status = 'Test due';
-  }
+  const { glyph, isDue, label } = useCallDay(date);
 
   return (
     <Touchable
-      label={`${isToday ? 'Today' : formatLongDate(date)}, ${status}`}
+      label={`${isToday ? 'Today' : formatLongDate(date)}, ${label}`}
       onPress={() => openCallSheet(date)}
       style={styles.day}
     >

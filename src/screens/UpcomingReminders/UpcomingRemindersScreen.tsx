@@ -40,7 +40,7 @@ function ReminderList({ reminders }: { reminders: Reminder[] }): ReactNode {
       </AppText>
       {dates.map((date) => (
         <Section key={date} title={formatRelativeDate(date, today)}>
-          <RowGroup>
+          <RowGroup role="list">
             {reminders
               .filter(({ fireAt }) => getDate(fireAt) === date)
               .map((reminder) => (

@@ -1,13 +1,12 @@
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/molecules/EmptyState';
 import { Footnote } from '@/components/molecules/Footnote';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { StackScreen } from '@/components/templates/StackScreen';
 import { useAppSelector } from '@/hooks/store';
 import type { RootScreenProps } from '@/navigation/routes';
+import { ProLockedState } from '@/screens/Paywall/ProLockedState';
 import { selectCurrentWidgetEntry } from '@/store/widgets/selectors';
 
 import { ShowDetailsRow } from '../Settings/ShowDetailsRow';
@@ -41,15 +40,7 @@ export function WidgetsScreen({
           </Footnote>
         </>
       ) : (
-        <EmptyState
-          action={{
-            label: 'See Daykeep Pro',
-            onPress: () => navigation.navigate('Paywall'),
-          }}
-          icon={Lock}
-          message="See today’s call and your next date without opening the app."
-          title="Widgets come with Pro"
-        />
+        <ProLockedState title="Widgets are part of Pro" />
       )}
     </StackScreen>
   );

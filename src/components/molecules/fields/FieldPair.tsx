@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/assets/theme/layout';
+
+/** Fits a date, or a time with AM and PM, at the default text size. */
+const MIN_FIELD_WIDTH = 166;
 
 /** Two fields side by side, or stacked where the screen is too narrow. */
 export function FieldPair({
@@ -9,16 +12,22 @@ export function FieldPair({
 }: {
   children: [ReactNode, ReactNode];
 }): ReactNode {
+  // An input scrolls its text, so its content cannot make the row wrap.
+  const { fontScale } = useWindowDimensions();
+  const fieldStyle = {
+    flexBasis: MIN_FIELD_WIDTH * Math.max(fontScale, 1),
+    flexGrow: 1,
+    flexShrink: 1,
+  };
   return (
     <View style={styles.pair}>
-      <View style={styles.field}>{children[0]}</View>
-      <View style={styles.field}>{children[1]}</View>
+      <View style={fieldStyle}>{children[0]}</View>
+      <View style={fieldStyle}>{children[1]}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { flexBasis: 166, flexGrow: 1 },
   pair: {
     columnGap: SPACING.md,
     flexDirection: 'row',

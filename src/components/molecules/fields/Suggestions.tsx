@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { SPACING } from '@/assets/theme/layout';
+import { SCREEN_GUTTER, SPACING } from '@/assets/theme/layout';
 
 import { Chip } from '../../atoms/Chip';
 
@@ -14,10 +14,14 @@ export function Suggestions({ onSelect, suggestions }: Props): ReactNode {
   return (
     suggestions.length > 0 && (
       <ScrollView
-        contentContainerStyle={{ gap: SPACING.sm }}
+        contentContainerStyle={{
+          gap: SPACING.sm,
+          paddingHorizontal: SCREEN_GUTTER,
+        }}
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
+        style={{ marginHorizontal: -SCREEN_GUTTER }}
       >
         {suggestions.map((suggestion) => (
           <Chip

@@ -39,10 +39,10 @@ interface Props extends FieldProps<string>, InputProps {
 }
 
 function getBorderColor(isInvalid: boolean, isFocused: boolean): ColorName {
-  if (isFocused) {
-    return 'indicator';
+  if (isInvalid) {
+    return 'error';
   }
-  return isInvalid ? 'error' : 'outline';
+  return isFocused ? 'indicator' : 'outline';
 }
 
 export function TextField({
@@ -66,6 +66,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   // An empty required field asks for its value without reporting an error.
   const isInvalid = error !== undefined && value !== '';
+  const borderColor = colors[getBorderColor(isInvalid, isFocused)];
 
   return (
     <View collapsable={false} ref={fieldRef} style={styles.field}>
@@ -77,11 +78,8 @@ export function TextField({
       <View
         style={[
           styles.frame,
-          {
-            backgroundColor: colors.surface,
-            borderColor: colors[getBorderColor(isInvalid, isFocused)],
-          },
-          isFocused && { boxShadow: `0 0 0 1px ${colors.indicator}` },
+          { backgroundColor: colors.surface, borderColor },
+          isFocused && { boxShadow: `0 0 0 1px ${borderColor}` },
         ]}
       >
         {icon && <Icon icon={icon} size={18} />}

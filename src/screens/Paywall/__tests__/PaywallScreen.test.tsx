@@ -85,7 +85,7 @@ describe('purchase', () => {
   });
 
   it.each([
-    ['cancelled', 'Purchase canceled'],
+    ['cancelled', 'Purchase cancelled'],
     ['pending', 'Purchase pending'],
     ['unavailable', UNAVAILABLE_TITLE],
   ])('grants nothing on outcome %s and shows "%s"', async (outcome, title) => {

@@ -82,6 +82,6 @@ it('shows the locked state when Pro expires on the page', async () => {
     store.dispatch(updateSettings({ proEntitlement: 'none' })),
   );
 
-  expect(screen.getByRole('button', { name: 'See Daykeep Pro' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Go Pro' })).toBeEnabled();
   expect(screen.queryByText('Not logged')).not.toBeOnTheScreen();
 });

@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import type { FakeServices } from '../dev/createFakeServices';
+
 type Name = RegExp | string;
 
 /** The app in the preview, driven by roles and names as a user would. */
@@ -61,13 +63,54 @@ export class AppPage {
 
   async openSettingsRow(title: string): Promise<void> {
     await this.openTab('Settings');
-    await this.pressButton(new RegExp(`^${title},`));
+    await this.openRow(title);
   }
 
   /** Presses Save and waits until the editor or sheet has closed. */
   async saveForm(): Promise<void> {
     await this.pressButton('Save');
     await this.getButton('Save').waitFor({ state: 'detached' });
+  }
+
+  async openRow(title: string): Promise<void> {
+    await this.pressButton(new RegExp(`^${title},`));
+  }
+
+  async waitForText(text: Name): Promise<void> {
+    await this.getText(text).waitFor();
+  }
+
+  async waitForToastToHide(): Promise<void> {
+    await this.app.getByRole('status').waitFor({ state: 'detached' });
+  }
+
+  /** Leaves an editor that has unsaved changes. */
+  async discardChanges(): Promise<void> {
+    await this.pressButton('Back');
+    await this.pressButton('Discard');
+  }
+
+  /** Runs `change` in the browser, so it cannot use the caller's variables. */
+  async changeServices(
+    change: (services: FakeServices) => void,
+  ): Promise<void> {
+    const services = await this.page.evaluateHandle(
+      () => window.previewServices,
+    );
+    await services.evaluate(change);
+  }
+
+  /** Moves the app to the background for two minutes, and back. */
+  async leaveAndReturn(): Promise<void> {
+    await this.changeServices(({ clock, lifecycle }) => {
+      lifecycle.setState('background');
+      clock.advance(120_000);
+      lifecycle.setState('active');
+    });
+  }
+
+  async restart(): Promise<void> {
+    await this.page.evaluate(() => window.restartPreview());
   }
 
   async setLocalTime(dateTime: string): Promise<void> {

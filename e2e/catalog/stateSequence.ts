@@ -21,9 +21,9 @@ export interface StateSequence {
   states: ScreenState[];
 }
 
-/** Lists each state, so that `--grep` finds a sequence by a state's name. */
+/** Lists each state, so that `--grep` finds a sequence by a state's full name. */
 export function formatTitle({ name, states }: StateSequence): string {
-  return `${name}: ${states.map((state) => state.name).join(', ')}`;
+  return states.map((state) => `${name}-${state.name}`).join(', ');
 }
 
 /** Calls `inspectState` in each state of `sequence`, with the state's full name. */

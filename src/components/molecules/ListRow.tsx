@@ -6,7 +6,7 @@ import { Touchable } from '../atoms/Touchable';
 import { RowContent, type RowContentProps } from './RowContent';
 
 interface Props extends RowContentProps {
-  /** What a screen reader says for `accessory`. */
+  /** What a screen reader says for `accessory` or `control`. */
   accessoryLabel?: string;
   /** For a row that shows and hides the fields under it. */
   isExpanded?: boolean;
@@ -15,7 +15,9 @@ interface Props extends RowContentProps {
 
 /** A row that opens something. It has a chevron unless it has an accessory. */
 export function ListRow({
+  accessory,
   accessoryLabel,
+  control = !accessory && <Icon icon={ChevronRight} size={18} />,
   isExpanded,
   onPress,
   ...content
@@ -25,10 +27,7 @@ export function ListRow({
     .join(', ');
   return (
     <Touchable aria-expanded={isExpanded} label={label} onPress={onPress}>
-      <RowContent
-        control={!content.accessory && <Icon icon={ChevronRight} size={18} />}
-        {...content}
-      />
+      <RowContent {...content} accessory={accessory} control={control} />
     </Touchable>
   );
 }

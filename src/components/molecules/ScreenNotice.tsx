@@ -4,7 +4,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SCREEN_GUTTER, SPACING } from '@/assets/theme/layout';
 import { ScreenNoticeContext } from '@/context/ScreenNoticeContext';
 
-/** The app-wide notice. With large text it scrolls, to leave room for the content. */
+/** Fits a notice and its button at 200% text on the narrowest phone. */
+const MAX_HEIGHT = 288;
+
+/** The app-wide notice. A taller one scrolls, to leave room for the content. */
 export function ScreenNotice(): ReactNode {
   const notice = use(ScreenNoticeContext);
   return (
@@ -22,5 +25,11 @@ export function ScreenNotice(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_GUTTER },
-  scroll: { flexGrow: 0, flexShrink: 0, marginTop: SPACING.sm, maxHeight: 176 },
+  scroll: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginBottom: SPACING.xs,
+    marginTop: SPACING.sm,
+    maxHeight: MAX_HEIGHT,
+  },
 });

@@ -10,6 +10,7 @@ import { ListRow } from '../molecules/ListRow';
 interface Props {
   accessory?: ReactNode;
   accessoryLabel?: string;
+  control?: ReactNode;
   event: EventRecord;
   isLastOccurrence: boolean;
   onPress: () => void;

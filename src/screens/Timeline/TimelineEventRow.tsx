@@ -46,14 +46,11 @@ export function TimelineEventRow({ event }: { event: EventRecord }): ReactNode {
   const repeats = event.seriesId !== null && !isLastOccurrence;
   return (
     <EventRow
-      accessory={
-        pillProps ? (
-          <Pill {...pillProps} />
-        ) : (
-          repeats && <Icon icon={Repeat} size={18} />
-        )
-      }
+      accessory={pillProps && <Pill {...pillProps} />}
       accessoryLabel={pillProps?.label ?? (repeats ? 'Repeats' : undefined)}
+      control={
+        repeats && !pillProps ? <Icon icon={Repeat} size={18} /> : undefined
+      }
       event={event}
       isLastOccurrence={isLastOccurrence}
       onPress={() => navigation.navigate('EventEditor', { eventId: event.id })}

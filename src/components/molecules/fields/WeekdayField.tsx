@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADII } from '@/assets/theme/layout';
 import { COMPACT_FONT_SCALE } from '@/assets/theme/typography';
+import { useHasLargeText } from '@/context/LargeTextContext';
 import { useTheme } from '@/context/ThemeContext';
 import { formatShortWeekday, formatWeekday } from '@/domain/format/dates';
 import { ALL_WEEKDAYS, type Weekday } from '@/domain/time/localDate';
@@ -13,6 +14,8 @@ import { Touchable } from '../../atoms/Touchable';
 import { FieldMessage } from './FieldMessage';
 import type { FieldProps } from './fieldProps';
 
+const GAP = 4;
+
 export function WeekdayField({
   error,
   hint,
@@ -21,6 +24,7 @@ export function WeekdayField({
   value,
 }: FieldProps<readonly Weekday[]>): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
 
   function toggleWeekday(toggled: Weekday): void {
     onChange(
@@ -41,12 +45,14 @@ export function WeekdayField({
           return (
             <Touchable
               aria-checked={isSelected}
+              hitSlop={GAP / 2}
               key={weekday}
               label={formatWeekday(weekday)}
               onPress={() => toggleWeekday(weekday)}
               role="checkbox"
               style={[
                 styles.day,
+                hasLargeText ? styles.fourInRow : styles.sevenInRow,
                 {
                   backgroundColor: isSelected
                     ? colors.primary
@@ -56,7 +62,7 @@ export function WeekdayField({
             >
               <AppText
                 color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                maxFontSizeMultiplier={hasLargeText ? 1.6 : COMPACT_FONT_SCALE}
                 variant="captionStrong"
               >
                 {formatShortWeekday(weekday)}
@@ -74,8 +80,9 @@ const styles = StyleSheet.create({
   day: {
     alignItems: 'center',
     borderRadius: RADII.control,
-    flex: 1,
     justifyContent: 'center',
   },
-  days: { flexDirection: 'row', gap: 4 },
+  days: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+  fourInRow: { width: '23%' },
+  sevenInRow: { flex: 1 },
 });

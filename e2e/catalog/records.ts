@@ -1,4 +1,9 @@
-import { FREE_QUERY, PRO_QUERY, type StateSequence } from './stateSequence';
+import {
+  FREE_QUERY,
+  NEW_INSTALL_QUERY,
+  PRO_QUERY,
+  type StateSequence,
+} from './stateSequence';
 
 /** 80 characters, the longest that an event accepts. */
 const LONG_TITLE =
@@ -37,10 +42,13 @@ export const RECORD_SEQUENCES: StateSequence[] = [
   },
   {
     name: 'event',
-    query: FREE_QUERY,
+    query: NEW_INSTALL_QUERY,
     states: [
       {
-        enter: (daykeep) => daykeep.openNewEditor('Event'),
+        enter: async (daykeep) => {
+          await daykeep.pressButton('Skip for now');
+          await daykeep.openNewEditor('Event');
+        },
         expectedText: 'New event',
         name: 'new',
       },

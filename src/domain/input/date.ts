@@ -18,6 +18,10 @@ const MONTH_FIRST =
 const DIGITS_ONLY = /^(\d{2})(\d{2})(\d{4}|\d{2})$/;
 const MONTH_NAME = /^([a-z]{3,9})\.?\s*(\d{1,2})(?:st|nd|rd|th)?[,\s]+(\d{4})$/;
 
+const LEADING_WEEKDAY = /^(?:sun|mon|tue|wed|thu|fri|sat)[a-z]*\.?,?\s+/;
+/** 122027 is both 1/2/2027 and 12/20/27. */
+const AMBIGUOUS_DIGITS = /^[1-9]{2}20\d{2}$/;
+
 /** "01/05/2027" */
 export function toDateInput(date: LocalDate | null): string {
   return date === null
@@ -59,9 +63,12 @@ function readDateParts(text: string): DateParts | null {
 }
 
 export function parseDate(input: string): ParseResult<LocalDate> {
-  const text = normalizeInput(input);
+  const text = normalizeInput(input).replace(LEADING_WEEKDAY, '');
   if (text === '') {
     return rejectInput('Enter a date.');
+  }
+  if (AMBIGUOUS_DIGITS.test(text)) {
+    return rejectInput('Add slashes, like 1/5/2027.');
   }
   const parts = readDateParts(text);
   if (parts === null) {

@@ -3,8 +3,14 @@ import { normalizeInput, parseText } from './text';
 
 const KEYPAD_DIGITS = '22233344455566677778889999';
 const EXTENSION_MARKER = /[\s,]*(?:extension|ext\.?|x)\s*(?=\d+#?$)/;
-/** Digits first, then digits or keypad letters, then pauses and tones. */
-const DIALABLE_NUMBER = /^\+?\d{3}[\da-z]{0,12}(?:[,;#*][\d,;#*]*)?$/;
+const PAUSES_AND_TONES = /[,;#*][\d,;#*]*$/;
+
+/** U.S., toll-free with keypad letters, and other countries. */
+const NUMBER_FORMATS = [
+  /^(?:(?:\+?1)?[2-9]\d{2})?\d{7}$/,
+  /^(?:\+?1)?8(\d)\1[\da-z]{7}$/,
+  /^\+[2-9]\d{6,14}$/,
+];
 
 function removePunctuation(phone: string): string {
   return normalizeInput(phone)
@@ -18,13 +24,8 @@ export function parsePhone(text: string): ParseResult<string | null> {
   if (!phone.isValid || phone.value === null) {
     return phone;
   }
-  const [number = ''] = removePunctuation(phone.value).split(/[,;#*]/);
-  const digitCount = number.replace('+', '').length;
-  const hasLetters = /[a-z]/.test(number);
-  const hasValidLength = hasLetters
-    ? digitCount === (number.startsWith('1') ? 11 : 10)
-    : digitCount >= 7;
-  return hasValidLength && DIALABLE_NUMBER.test(removePunctuation(phone.value))
+  const number = removePunctuation(phone.value).replace(PAUSES_AND_TONES, '');
+  return NUMBER_FORMATS.some((format) => format.test(number))
     ? phone
     : rejectInput('Enter only the phone number, like 555-010-0199.');
 }

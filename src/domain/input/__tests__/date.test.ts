@@ -18,6 +18,8 @@ describe('parseDate', () => {
     '2027-01-05',
     ' 1 / 5 / 2027 ',
     'Jan 5, 2027',
+    'Tuesday, January 5, 2027',
+    'Tue 1/5/27',
     'January 5th 2027',
   ])('parses %j as January 5, 2027', (text) => {
     expect(parseDate(text)).toEqual({ isValid: true, value: '2027-01-05' });
@@ -31,6 +33,7 @@ describe('parseDate', () => {
     ['2/30/2027', 'February 2027 has days 1 to 28.'],
     ['2/29/2027', 'February 2027 has days 1 to 28.'],
     ['13/5/2027', 'Start with the month, from 1 to 12.'],
+    ['122027', 'Add slashes, like 1/5/2027.'],
     ['1/5', 'Use month/day/year, like 1/5/2027.'],
     ['1/5/2207', 'Use a year from 1970 to 2099.'],
   ])('rejects %j with its cause', (text, error) => {

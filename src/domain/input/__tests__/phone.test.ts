@@ -18,6 +18,9 @@ test.each(DIALABLE_NUMBERS)('createPhoneUrl turns %j into %s', (text, url) => {
 
 test.each([
   '555',
+  '555-010-0199 1234',
+  '555-0199 / 555-0200',
+  '555-0199 pin',
   'ask my officer',
   '555-010-0199 PIN 12',
   '*21*5550100199#',

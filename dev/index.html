@@ -34,6 +34,11 @@
         flex-direction: column;
         overflow: hidden;
       }
+      /* A phone keeps the layout of a covered screen, and FlashList measures it. */
+      .phone [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       .panel {
         display: none;
       }

@@ -5,6 +5,8 @@ export type OpenOverlay = (render: (close: () => void) => ReactNode) => void;
 
 export const OverlayContext = createContext<OpenOverlay | null>(null);
 
+export const HasOverlayContext = createContext(false);
+
 /** The element is rendered once, so it keeps its own state and selectors. */
 export function useOpenOverlay(): OpenOverlay {
   const openOverlay = use(OverlayContext);

@@ -29,9 +29,9 @@ import { WelcomeScreen } from '@/screens/Welcome/WelcomeScreen';
 import { WidgetsScreen } from '@/screens/Widgets/WidgetsScreen';
 import { selectIsFirstRun } from '@/store/selectors';
 
+import { LinkNavigator } from './LinkNavigator';
 import type { RootParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
-import { useRequestedLink } from './useRequestedLink';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
@@ -60,7 +60,7 @@ function RootStack(): ReactNode {
           <Stack.Screen component={DeleteAllDataScreen} name="DeleteAllData" />
           <Stack.Screen
             component={EventEditorScreen}
-            getId={({ params }) => params?.eventId ?? 'new'}
+
             name="EventEditor"
           />
           <Stack.Screen component={ExportScreen} name="Export" />
@@ -91,7 +91,6 @@ export function RootNavigator(): ReactNode {
   const { colors, isDark } = useTheme();
   const navigation = useNavigationContainerRef<RootParamList>();
   const [isReady, setIsReady] = useState(false);
-  useRequestedLink(navigation, isReady);
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -108,6 +107,7 @@ export function RootNavigator(): ReactNode {
     >
       <OverlayHost>
         <RootStack />
+        {isReady && <LinkNavigator navigation={navigation} />}
       </OverlayHost>
     </NavigationContainer>
   );

@@ -1,7 +1,11 @@
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { OverlayContext, type OpenOverlay } from '@/context/OverlayContext';
+import {
+  HasOverlayContext,
+  OverlayContext,
+  type OpenOverlay,
+} from '@/context/OverlayContext';
 
 import { hideToast } from './Toast';
 
@@ -36,7 +40,9 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
         collapsable={false}
         style={{ flex: 1 }}
       >
-        {children}
+        <HasOverlayContext value={overlays.length > 0}>
+          {children}
+        </HasOverlayContext>{' '}
       </View>
       {overlays.map(({ element, id }, index) => (
         <View

@@ -90,6 +90,12 @@ export default defineConfig(
       testingLibrary.configs['flat/react'],
     ],
     files: ['**/*.test.{ts,tsx}'],
+    rules: {
+      'jest/consistent-test-it': [
+        'error',
+        { fn: 'test', withinDescribe: 'test' },
+      ],
+    },
     // renderApp returns the stand-ins, not a render result.
     settings: { 'testing-library/custom-renders': 'off' },
   },

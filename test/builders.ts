@@ -28,6 +28,7 @@ export function buildEvent(fields: Partial<EventRecord> = {}): EventRecord {
     id: 'event-1',
     kind: 'courtDate',
     location: null,
+    movedFromDate: null,
     notes: null,
     remind: true,
     seriesId: null,

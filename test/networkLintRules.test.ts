@@ -25,7 +25,7 @@ const NETWORK_EXPRESSIONS = [
   'window.fetch(url)',
 ];
 
-it('rejects each network API in src/, and no other call', () => {
+test('rejects each network API in src/, and no other call', () => {
   const lines = [...NETWORK_EXPRESSIONS, 'Linking.openURL(url)'];
 
   const output = execFileSync(

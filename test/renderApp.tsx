@@ -60,7 +60,11 @@ export async function chooseOption(name: Name) {
 }
 
 export async function openTab(name: string) {
-  await pressControl('tab', name);
+  // Jest runs as iOS, where a tab is a button. The tab bar follows the screen.
+  const tab = screen.getAllByRole('button', { name }).at(-1);
+  await runAndSettle(() => {
+    fireEvent.press(tab);
+  });
 }
 
 export async function typeText(label: Name, text: string) {

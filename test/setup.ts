@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -6,3 +7,7 @@ jest.mock(
 );
 
 setUpTests();
+
+// React Native's preset reports a font scale of 2, which is the large-text layout.
+const display = { fontScale: 1, height: 844, scale: 3, width: 390 };
+Dimensions.set({ screen: display, window: display });

@@ -87,6 +87,7 @@ export function createSampleEvents(
         '12:00',
       ),
       id: `sample-event-${String(index).padStart(8, '0')}`,
+      movedFromDate: null,
       notes: random.checkChance(0.2) ? random.pickItem(NOTES) : null,
       remind: true,
       seriesId: template.frequency && `sample-series-${template.kind}`,

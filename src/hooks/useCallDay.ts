@@ -1,7 +1,11 @@
 import type { Glyph } from '@/components/atoms/Icon';
 import { CALL_OUTCOME_GLYPHS, PENDING_TEST_GLYPH } from '@/components/glyphs';
 import { isCallDay } from '@/domain/calls/callDays';
-import { CALL_OUTCOME_LABELS, type ColorCall } from '@/domain/records/call';
+import {
+  CALL_OUTCOME_LABELS,
+  PENDING_TEST_LABEL,
+  type ColorCall,
+} from '@/domain/records/call';
 import type { LocalDate } from '@/domain/time/localDate';
 import {
   selectCall,
@@ -10,8 +14,6 @@ import {
 } from '@/store/selectors';
 
 import { useAppSelector } from './store';
-
-export const PENDING_TEST_LABEL = 'Test due';
 
 interface CallDay {
   call?: ColorCall;

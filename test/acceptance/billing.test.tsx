@@ -14,7 +14,7 @@ import {
 
 const DASHBOARD_TEXT = 'Tested-on-time streak';
 
-it('acceptance check 11: offline, the dashboard works and Restore reports an unavailable store', async () => {
+test('acceptance check 11: offline, the dashboard works and Restore reports an unavailable store', async () => {
   const services = createTestServices({ entitlement: 'annual' });
   services.networkMonitor.setConnected(false);
   await launchApp(services);
@@ -30,7 +30,7 @@ it('acceptance check 11: offline, the dashboard works and Restore reports an una
   expect(screen.getByText('You have the annual plan')).toBeOnTheScreen();
 });
 
-it('returns to the event editor with its draft after a purchase', async () => {
+test('returns to the event editor with its draft after a purchase', async () => {
   await renderApp();
   await openTab('Timeline');
   await pressButton('Add');
@@ -43,7 +43,7 @@ it('returns to the event editor with its draft after a purchase', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Review hearing');
 });
 
-it('keeps a purchase across an offline restart', async () => {
+test('keeps a purchase across an offline restart', async () => {
   const services = createTestServices();
   await launchApp(services);
   await openTab('Settings');
@@ -57,7 +57,7 @@ it('keeps a purchase across an offline restart', async () => {
   expect(screen.getByText(DASHBOARD_TEXT)).toBeOnTheScreen();
 });
 
-it('defers closing the paywall while the privacy notice covers it', async () => {
+test('defers closing the paywall while the privacy notice covers it', async () => {
   const { billing } = await renderApp();
   await openTab('Settings');
   await pressButton(/^Daykeep Pro/);

@@ -49,7 +49,7 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-it('acceptance check 10: after 2 min in background no data is visible until unlocked', async () => {
+test('acceptance check 10: after 2 min in background no data is visible until unlocked', async () => {
   const services = createTestServices(LOCKED_DEVICE);
   await launchApp(services);
 
@@ -64,7 +64,7 @@ it('acceptance check 10: after 2 min in background no data is visible until unlo
 });
 
 describe('the timeout', () => {
-  it.each([
+  test.each([
     [59, false],
     [60, true],
   ])(
@@ -77,7 +77,7 @@ describe('the timeout', () => {
     },
   );
 
-  it('locks when the clock is set back in background', async () => {
+  test('locks when the clock is set back in background', async () => {
     const services = createTestServices(LOCKED_DEVICE);
     await launchApp(services);
 
@@ -88,13 +88,13 @@ describe('the timeout', () => {
     expect(queryLockScreen()).toBeVisible();
   });
 
-  it('does not apply with the lock off', async () => {
+  test('does not apply with the lock off', async () => {
     await leaveAppFor(await renderApp({ events: [buildEvent()] }), 120);
 
     expect(queryRecords()[0]).toBeVisible();
   });
 
-  it('does not run while the app is only inactive', async () => {
+  test('does not run while the app is only inactive', async () => {
     const { authenticator, clock, lifecycle } = await renderApp(LOCKED_DEVICE);
 
     await runAndSettle(() => {
@@ -107,7 +107,7 @@ describe('the timeout', () => {
   });
 });
 
-it('hides the records and dismisses the keyboard on entering background', async () => {
+test('hides the records and dismisses the keyboard on entering background', async () => {
   const { lifecycle } = await renderApp(LOCKED_DEVICE);
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
@@ -118,7 +118,7 @@ it('hides the records and dismisses the keyboard on entering background', async 
 });
 
 describe('a link', () => {
-  it('that launches the app mounts no record until unlocked', async () => {
+  test('that launches the app mounts no record until unlocked', async () => {
     const services = createTestServices(LOCKED_DEVICE);
     services.linkOpener.initialUrl = EVENT_URL;
     services.authenticator.result = 'cancelled';
@@ -132,7 +132,7 @@ describe('a link', () => {
     expect(screen.getByDisplayValue('Review hearing')).toBeVisible();
   });
 
-  it('opens its sheet only after the unlock', async () => {
+  test('opens its sheet only after the unlock', async () => {
     const services = createTestServices(LOCKED_DEVICE);
     await launchApp(services);
     await leaveAppFor(services, 120);
@@ -155,7 +155,7 @@ async function typeEventDraft(services) {
 }
 
 describe('state behind the lock', () => {
-  it('keeps an editor draft', async () => {
+  test('keeps an editor draft', async () => {
     const services = createTestServices(LOCKED_DEVICE);
     await launchApp(services);
     await typeEventDraft(services);
@@ -167,7 +167,7 @@ describe('state behind the lock', () => {
     expect(screen.getByDisplayValue('Bring receipts')).toBeVisible();
   });
 
-  it('keeps an open dialog', async () => {
+  test('keeps an open dialog', async () => {
     const services = createTestServices(LOCKED_DEVICE);
     await launchApp(services);
     await typeEventDraft(services);
@@ -180,7 +180,7 @@ describe('state behind the lock', () => {
     expect(screen.getByRole('heading', { name: /Discard/ })).toBeVisible();
   });
 
-  it('keeps an open sheet when Android Back is pressed', async () => {
+  test('keeps an open sheet when Android Back is pressed', async () => {
     const pressBack = emulateAndroidBack();
     const services = createTestServices(LOCKED_DEVICE);
     await launchApp(services);
@@ -197,7 +197,7 @@ describe('state behind the lock', () => {
 });
 
 describe("70 s on Android's passcode screen", () => {
-  it.each([
+  test.each([
     ['success', 'before', false],
     ['success', 'after', false],
     ['cancelled', 'before', true],

@@ -34,7 +34,7 @@ async function launchWithResult(services, result) {
 }
 
 describe('the switch', () => {
-  it.each([
+  test.each([
     [false, 'success', ON],
     [false, 'cancelled', OFF],
     [true, 'success', OFF],
@@ -53,7 +53,7 @@ describe('the switch', () => {
     },
   );
 
-  it('is disabled with a message until a passcode is set', async () => {
+  test('is disabled with a message until a passcode is set', async () => {
     const services = createTestServices();
     await launchApp(services);
     services.authenticator.isPasscodeSet = false;
@@ -67,7 +67,7 @@ describe('the switch', () => {
   });
 });
 
-it.each([
+test.each([
   ['cancelled', /Still locked/],
   ['failed', 'That did not work'],
   ['lockedOut', 'Too many tries'],
@@ -81,7 +81,7 @@ it.each([
   expect(queryLockScreen()).toBeNull();
 });
 
-it('opens with the passcode after re-enrollment invalidated the keychain', async () => {
+test('opens with the passcode after re-enrollment invalidated the keychain', async () => {
   const services = createTestServices(LOCKED_DEVICE);
   services.secureStorage.failsReads = true;
   services.secureStorage.failsWrites = true;
@@ -99,14 +99,14 @@ async function launchWithoutPasscode() {
 }
 
 describe('with the device passcode removed', () => {
-  it('opens with a notice', async () => {
+  test('opens with a notice', async () => {
     await launchWithoutPasscode();
 
     expect(screen.getByText('App lock is paused')).toBeVisible();
     expect(screen.getAllByText(/Review hearing/)[0]).toBeVisible();
   });
 
-  it('locks again once a passcode is set', async () => {
+  test('locks again once a passcode is set', async () => {
     const services = await launchWithoutPasscode();
 
     services.authenticator.isPasscodeSet = true;
@@ -115,7 +115,7 @@ describe('with the device passcode removed', () => {
     expect(queryLockScreen()).toBeVisible();
   });
 
-  it('lets the lock be turned off', async () => {
+  test('lets the lock be turned off', async () => {
     const services = await launchWithoutPasscode();
     await openTab('Settings');
 
@@ -125,7 +125,7 @@ describe('with the device passcode removed', () => {
   });
 });
 
-it('stays locked when the passcode check rejects', async () => {
+test('stays locked when the passcode check rejects', async () => {
   const services = createTestServices(LOCKED_DEVICE);
   services.authenticator.hasPasscode = () => Promise.reject(new Error('Busy.'));
 
@@ -135,7 +135,7 @@ it('stays locked when the passcode check rejects', async () => {
 });
 
 describe('the two copies of the setting', () => {
-  it('lock when the keychain is unreadable', async () => {
+  test('lock when the keychain is unreadable', async () => {
     const services = createTestServices(LOCKED_DEVICE);
     services.secureStorage.failsReads = true;
 
@@ -144,7 +144,7 @@ describe('the two copies of the setting', () => {
     expect(queryLockScreen()).toBeVisible();
   });
 
-  it('lock, and are made equal, when only the keychain says locked', async () => {
+  test('lock, and are made equal, when only the keychain says locked', async () => {
     const services = createTestServices();
     services.secureStorage.items.set('appLockOn', 'true');
 
@@ -154,7 +154,7 @@ describe('the two copies of the setting', () => {
     expect(readLockSetting(services)).toEqual(ON);
   });
 
-  it('open first-run setup when the keychain item outlived an uninstall', async () => {
+  test('open first-run setup when the keychain item outlived an uninstall', async () => {
     const services = createTestServices({ isFreshInstall: true });
     services.secureStorage.items.set('appLockOn', 'true');
 
@@ -164,7 +164,7 @@ describe('the two copies of the setting', () => {
     expect(readLockSetting(services)).toEqual(OFF);
   });
 
-  it('are cleared by Delete all data', async () => {
+  test('are cleared by Delete all data', async () => {
     const services = createTestServices(LOCKED_DEVICE);
     await launchApp(services);
     await openTab('Settings');

@@ -1,5 +1,5 @@
 import { MAX_ROW_BYTES } from '@/store/persistence/rowFormat';
-import { saveChanges } from '@/store/persistence/thunks';
+import { dismissRefusals, saveChanges } from '@/store/persistence/thunks';
 import { saveCall } from '@/store/slices/calls';
 import { saveEvents } from '@/store/slices/events';
 import { savePayments } from '@/store/slices/payments';
@@ -29,7 +29,7 @@ describe('the rowTooLarge error', () => {
 
   test('clears when the user dismisses it', async () => {
     const device = await refuseSave();
-    await device.dispatch(saveChanges());
+    device.dispatch(dismissRefusals());
     expect(device.state.storage.writeError).toBeNull();
   });
 

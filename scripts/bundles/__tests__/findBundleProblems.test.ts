@@ -8,7 +8,7 @@ function findProblems(path, code = '') {
   });
 }
 
-it.each([
+test.each([
   'bench/launch.ts',
   'dev/FakeAuthenticator.ts',
   'e2e/lock.spec.ts',
@@ -20,11 +20,11 @@ it.each([
   ]);
 });
 
-it('accepts a dev directory inside a library', () => {
+test('accepts a dev directory inside a library', () => {
   expect(findProblems('node_modules/library/dev/index.js')).toEqual([]);
 });
 
-it.each([
+test.each([
   'console.log(record);',
   'console["warn"](record);',
   'console.error.apply(console, records);',
@@ -35,13 +35,13 @@ it.each([
   ]);
 });
 
-it('ignores console calls in comments and strings', () => {
+test('ignores console calls in comments and strings', () => {
   const code = '/* console.log(1) */ var text = "console.log(2)";';
 
   expect(findProblems('src/App.tsx', code)).toEqual([]);
 });
 
-it("accepts console calls in React Native's polyfill", () => {
+test("accepts console calls in React Native's polyfill", () => {
   const path = 'node_modules/@react-native/js-polyfills/console.js';
 
   expect(findProblems(path, 'console.log(1);')).toEqual([]);

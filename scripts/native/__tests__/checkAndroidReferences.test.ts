@@ -10,7 +10,7 @@ import {
 
 const project = setUpProjectCopy();
 
-it('reports an XML reference to a missing resource file', () => {
+test('reports an XML reference to a missing resource file', () => {
   project.removeFile(`${ANDROID_MAIN}/res/xml/backup_rules.xml`);
 
   expect(checkAndroidResources(project.root)).toEqual([
@@ -18,7 +18,7 @@ it('reports an XML reference to a missing resource file', () => {
   ]);
 });
 
-it('reports a Kotlin reference to a missing value', () => {
+test('reports a Kotlin reference to a missing value', () => {
   const path = `${KOTLIN_DIRECTORY}/MainActivity.kt`;
   project.replaceText(path, 'R.style.AppTheme', 'R.style.Missing');
 
@@ -27,7 +27,7 @@ it('reports a Kotlin reference to a missing value', () => {
   ]);
 });
 
-it('reports a manifest component without a class', () => {
+test('reports a manifest component without a class', () => {
   project.removeFile(`${KOTLIN_DIRECTORY}/SystemTimeReceiver.kt`);
 
   expect(checkManifestClasses(project.root)).toEqual([

@@ -3,7 +3,7 @@ import { setUpProjectCopy } from './projectCopy';
 
 const project = setUpProjectCopy();
 
-it('reports a native dependency that one platform does not link', () => {
+test('reports a native dependency that one platform does not link', () => {
   project.writeFile(
     'react-native.config.js',
     "module.exports = { dependencies: { 'react-native-fs': { platforms: { ios: null } } } };",

@@ -3,7 +3,7 @@ import { ANDROID_MAIN, setUpProjectCopy } from './projectCopy';
 
 const project = setUpProjectCopy();
 
-it('reports a font that Info.plist omits', () => {
+test('reports a font that Info.plist omits', () => {
   project.replaceText(
     'ios/Daykeep/Info.plist',
     '<string>Montserrat-Bold.ttf</string>',
@@ -15,7 +15,7 @@ it('reports a font that Info.plist omits', () => {
   ]);
 });
 
-it('reports an Android copy that differs from its source', () => {
+test('reports an Android copy that differs from its source', () => {
   const path = `${ANDROID_MAIN}/assets/fonts/Montserrat-Bold.ttf`;
   project.writeFile(path, '');
 

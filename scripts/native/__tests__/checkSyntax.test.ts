@@ -3,7 +3,7 @@ import { KOTLIN_DIRECTORY, setUpProjectCopy } from './projectCopy';
 
 const project = setUpProjectCopy();
 
-it.each([
+test.each([
   ['a Swift error node', 'ios/Daykeep/Broken.swift', 'let = = 1\n'],
   ['a missing Swift token', 'ios/Daykeep/Broken.swift', 'let a = f(1\n'],
   ['a Kotlin error node', `${KOTLIN_DIRECTORY}/Broken.kt`, 'val = = 1\n'],

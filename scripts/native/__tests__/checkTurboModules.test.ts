@@ -8,7 +8,7 @@ import { KOTLIN_DIRECTORY, setUpProjectCopy } from './projectCopy';
 const project = setUpProjectCopy();
 
 describe('runCodegen', () => {
-  it('throws when a spec has an unsupported type', () => {
+  test('throws when a spec has an unsupported type', () => {
     project.replaceText(
       'src/services/native/specs/NativePrivacyScreen.ts',
       'enabled: boolean',
@@ -27,7 +27,7 @@ describe('checkTurboModules', () => {
     }),
   );
 
-  it('reports a Kotlin parameter type that differs from the spec', () => {
+  test('reports a Kotlin parameter type that differs from the spec', () => {
     const path = `${KOTLIN_DIRECTORY}/BillingModule.kt`;
     project.replaceText(path, 'offerToken: String?', 'offerToken: String');
 
@@ -36,7 +36,7 @@ describe('checkTurboModules', () => {
     ]);
   });
 
-  it('reports a missing Objective-C++ method', () => {
+  test('reports a missing Objective-C++ method', () => {
     const path = 'ios/Daykeep/Modules/PrivacyScreenModule.mm';
     project.replaceText(path, 'setEnabled:', 'setActive:');
 
@@ -45,7 +45,7 @@ describe('checkTurboModules', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     [
       'Android',
       `${KOTLIN_DIRECTORY}/DaykeepPackage.kt`,

@@ -6,7 +6,7 @@ const SWIFT_PATH = 'ios/DaykeepWidgets/WidgetSnapshot.swift';
 const KOTLIN_PATH = `${KOTLIN_DIRECTORY}/widgets/WidgetSnapshot.kt`;
 const project = setUpProjectCopy();
 
-it.each([
+test.each([
   ['CallContent.note', '  label: string;', '$&\n  note: string;'],
   ['WidgetIcon.star', "| 'phone'", "$& | 'star'"],
 ])('reports that both platforms lack %s', (member, search, replacement) => {
@@ -18,7 +18,7 @@ it.each([
   ]);
 });
 
-it('reports a Swift field that rejects null', () => {
+test('reports a Swift field that rejects null', () => {
   project.replaceText(SWIFT_PATH, 'let time: String?', 'let time: String');
 
   expect(checkWidgetSnapshot(project.root)).toEqual([
@@ -27,7 +27,7 @@ it('reports a Swift field that rejects null', () => {
   ]);
 });
 
-it('reports a Kotlin property that reads a misspelled key', () => {
+test('reports a Kotlin property that reads a misspelled key', () => {
   project.replaceText(KOTLIN_PATH, '"startsAt"', '"startAt"');
 
   expect(checkWidgetSnapshot(project.root)).toEqual([
@@ -35,7 +35,7 @@ it('reports a Kotlin property that reads a misspelled key', () => {
   ]);
 });
 
-it('reports a target in a different App Group', () => {
+test('reports a target in a different App Group', () => {
   const path = 'ios/DaykeepWidgets/DaykeepWidgets.entitlements';
   project.replaceText(path, 'group.com.daykeep.app', 'group.other');
 

@@ -4,19 +4,19 @@ import { setUpProjectCopy } from './projectCopy';
 const PROJECT_PATH = 'ios/Daykeep.xcodeproj/project.pbxproj';
 const project = setUpProjectCopy();
 
-it('throws when the project file is truncated', () => {
+test('throws when the project file is truncated', () => {
   project.writeFile(PROJECT_PATH, '{ objects = {');
 
   expect(() => checkXcodeProject(project.root)).toThrow();
 });
 
-it('throws when an object id is undefined', () => {
+test('throws when an object id is undefined', () => {
   project.replaceText(PROJECT_PATH, /mainGroup = \w+/, 'mainGroup = ABC');
 
   expect(() => checkXcodeProject(project.root)).toThrow('undefined object ABC');
 });
 
-it.each([
+test.each([
   ['ios/Daykeep/New.swift', 'Sources omits ios/Daykeep/New.swift'],
   ['ios/Daykeep/New.storyboard', 'Resources omits ios/Daykeep/New.storyboard'],
   [
@@ -31,7 +31,7 @@ it.each([
   ]);
 });
 
-it('reports a shared source file for each target that omits it', () => {
+test('reports a shared source file for each target that omits it', () => {
   project.writeFile('ios/Shared/New.swift', '');
 
   expect(checkXcodeProject(project.root)).toEqual([
@@ -40,7 +40,7 @@ it('reports a shared source file for each target that omits it', () => {
   ]);
 });
 
-it('reports a source file that does not exist', () => {
+test('reports a source file that does not exist', () => {
   project.removeFile('ios/Daykeep/SceneDelegate.swift');
 
   expect(checkXcodeProject(project.root)).toEqual([
@@ -48,7 +48,7 @@ it('reports a source file that does not exist', () => {
   ]);
 });
 
-it('reports a registered font that the target does not bundle', () => {
+test('reports a registered font that the target does not bundle', () => {
   project.replaceText('ios/Daykeep/Info.plist', 'Montserrat-Bold', 'Other');
 
   expect(checkXcodeProject(project.root)).toEqual([

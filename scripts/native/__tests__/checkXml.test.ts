@@ -3,7 +3,7 @@ import { ANDROID_MAIN, setUpProjectCopy } from './projectCopy';
 
 const project = setUpProjectCopy();
 
-it('reports an unclosed element', () => {
+test('reports an unclosed element', () => {
   const path = `${ANDROID_MAIN}/res/values/broken.xml`;
   project.writeFile(path, '<resources><string></resources>');
 
@@ -12,7 +12,7 @@ it('reports an unclosed element', () => {
   ]);
 });
 
-it.each([
+test.each([
   ['a key without a value', '<key>A</key>'],
   ['a value without a key', '<true/><true/>'],
   ['an unknown value type', '<key>A</key><array><bool>1</bool></array>'],

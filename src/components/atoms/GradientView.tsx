@@ -14,14 +14,20 @@ export function GradientView({
   return (
     <View {...viewProps} style={[styles.container, style]}>
       <View style={StyleSheet.absoluteFill}>
-        <Svg height="100%" width="100%">
+        {/* react-native-svg does not resize a shape that has a percent size. */}
+        <Svg
+          height="100%"
+          preserveAspectRatio="none"
+          viewBox="0 0 100 100"
+          width="100%"
+        >
           <Defs>
             <LinearGradient id={gradientId} x1="0" x2="1" y1="0" y2="1">
               <Stop offset="0" stopColor={BRAND_GRADIENT.start} />
               <Stop offset="1" stopColor={BRAND_GRADIENT.end} />
             </LinearGradient>
           </Defs>
-          <Rect fill={`url(#${gradientId})`} height="100%" width="100%" />
+          <Rect fill={`url(#${gradientId})`} height={100} width={100} />
         </Svg>
       </View>
       {children}

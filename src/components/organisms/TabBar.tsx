@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/assets/theme/layout';
@@ -11,6 +11,9 @@ import { AppText } from '../atoms/AppText';
 import { Icon } from '../atoms/Icon';
 import { SlidingView } from '../atoms/SlidingView';
 import { Touchable } from '../atoms/Touchable';
+
+/** iOS has no trait for the tab role, so VoiceOver would not announce a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface Props {
   activeIndex: number;
@@ -45,7 +48,7 @@ export function TabBar({ activeIndex, tabs }: Props): ReactNode {
               key={label}
               label={label}
               onPress={onPress}
-              role="tab"
+              role={TAB_ROLE}
               style={styles.tab}
             >
               <Icon color={color} icon={icon} size={24} />

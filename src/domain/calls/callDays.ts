@@ -7,6 +7,9 @@ import {
   type Weekday,
 } from '../time/localDate';
 
+/** The effective date of call days that also hold for every backfilled day. */
+export const FIRST_EFFECTIVE_DATE: LocalDate = '1970-01-01';
+
 /** The call weekdays in effect on `date`. None means no test line. */
 export function getCallWeekdays(
   changes: readonly CallWeekdaysChange[],

@@ -25,7 +25,9 @@ export function resolvePendingTest(
 ): ColorCall {
   return {
     calledAt: getPendingCallTime(pendingTest),
-    createdAt: now,
+    // An answer by the due date is not a backfill, although it is a day later.
+    createdAt:
+      getDate(now) <= getDate(pendingTest.dueAt) ? pendingTest.createdAt : now,
     date: pendingTest.callDate,
     note: pendingTest.note,
     outcome,

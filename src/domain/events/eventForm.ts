@@ -1,22 +1,12 @@
-import { formatDateWithYear } from '../format/dates';
 import { parseDate, toDateInput } from '../input/date';
-import type { FieldParsers } from '../input/form';
-import {
-  acceptValue,
-  parseOptional,
-  rejectInput,
-  type ParseResult,
-} from '../input/parseResult';
-import { parseNotes, parseText } from '../input/text';
 import { parseTime, toTimeInput, type TimeInput } from '../input/time';
 import {
-  EVENT_KIND_LABELS,
-  eventTitleSchema,
   type EventKind,
   type EventRecord,
   type EventStatus,
   type Frequency,
 } from '../records/event';
+import type { EventTiming } from '../reminders/eventTriggers';
 import type { Clock } from '../time/clock';
 import { getWeekday, type LocalDate, type Weekday } from '../time/localDate';
 import {
@@ -26,11 +16,14 @@ import {
   type LocalDateTime,
   type LocalTime,
 } from '../time/localDateTime';
-import {
-  getDefaultUntilDate,
-  listOccurrenceDates,
-  MAX_OCCURRENCE_COUNT,
-} from './recurrence';
+
+interface StatusChoice {
+  /** The status is rescheduled, and no replacement has been entered for it yet. */
+  asksNewDate: boolean;
+  /** The start that the event had when `value` was chosen. */
+  chosenAt: LocalDateTime | null;
+  value: EventStatus;
+}
 
 export interface EventFormValues {
   addToCalendar: boolean;
@@ -43,8 +36,7 @@ export interface EventFormValues {
   newTime: TimeInput;
   notes: string;
   remind: boolean;
-  /** The chosen status, with the start that the event had at that choice. */
-  status: { chosenAt: LocalDateTime | null; value: EventStatus };
+  status: StatusChoice;
   time: TimeInput;
   title: string;
   untilDate: string;
@@ -91,6 +83,8 @@ export function createEventFormValues(
     notes: event?.notes ?? '',
     remind: event?.remind ?? true,
     status: {
+      asksNewDate:
+        initialStatus === 'rescheduled' || (event?.awaitsNewDate ?? false),
       chosenAt: startsAt,
       value: initialStatus ?? event?.status ?? 'scheduled',
     },
@@ -113,24 +107,32 @@ export function getStartsAt(
     : null;
 }
 
-/** Moving an event into the future makes it scheduled again. */
+/**
+ * Moving an event into the future makes it scheduled again. Correcting the time
+ * of a future event, or the old start of one being rescheduled, is not a move.
+ */
 export function getStatus(values: EventFormValues, clock: Clock): EventStatus {
+  const { asksNewDate, chosenAt, value } = values.status;
   const startsAt = getStartsAt(values, clock);
-  const isMovedIntoFuture =
-    startsAt !== null &&
-    startsAt > clock.now &&
-    startsAt !== values.status.chosenAt;
-  return isMovedIntoFuture ? 'scheduled' : values.status.value;
+  if (asksNewDate || startsAt === null || startsAt <= clock.now) {
+    return value;
+  }
+  const isSameFutureDate =
+    chosenAt !== null &&
+    chosenAt > clock.now &&
+    getDate(chosenAt) === getDate(startsAt);
+  return isSameFutureDate ? value : 'scheduled';
 }
 
-/** A rescheduled event that already has its replacement is not asked again. */
-export function needsNewDate(
-  status: EventStatus,
-  original: EventRecord | undefined,
-): boolean {
-  const hasReplacement =
-    original?.status === 'rescheduled' && !original.awaitsNewDate;
-  return status === 'rescheduled' && !hasReplacement;
+/** The replacement's start. Null while its date or time is invalid. */
+export function getNewStartsAt(
+  values: EventFormValues,
+  clock: Clock,
+): LocalDateTime | null {
+  return getStartsAt(
+    { ...values, date: values.newDate, time: values.newTime },
+    clock,
+  );
 }
 
 export function getWeekdays(values: EventFormValues): readonly Weekday[] {
@@ -138,77 +140,22 @@ export function getWeekdays(values: EventFormValues): readonly Weekday[] {
   return values.weekdays ?? (date.isValid ? [getWeekday(date.value)] : []);
 }
 
-function parseRepeatDates(
+/** The event that gets the reminders: a replacement, or else the edited one. */
+export function getRemindedTiming(
   values: EventFormValues,
-  termEndDate: LocalDate | null,
-): ParseResult<LocalDate[]> {
-  const { frequency } = values;
-  const date = parseDate(values.date);
-  const weekdays = getWeekdays(values);
-  const lacksWeekdays = frequency === 'weekly' && weekdays.length === 0;
-  // The date and weekday fields report their own errors.
-  if (frequency === null || !date.isValid || lacksWeekdays) {
-    return acceptValue([]);
-  }
-  const untilDate = parseOptional(values.untilDate, parseDate);
-  if (!untilDate.isValid) {
-    return untilDate;
-  }
-  const dates = listOccurrenceDates(date.value, {
-    frequency,
-    untilDate: untilDate.value ?? getDefaultUntilDate(date.value, termEndDate),
-    weekdays,
-  });
-  if (dates.length < 2) {
-    return rejectInput('It would not repeat by then. Choose a later date.');
-  }
-  const [lastAllowedDate = '', excessDate] = dates.slice(
-    MAX_OCCURRENCE_COUNT - 1,
-  );
-  return excessDate === undefined
-    ? acceptValue(dates.slice(1))
-    : rejectInput(
-        `An event can repeat up to ${MAX_OCCURRENCE_COUNT} times. End it by ${formatDateWithYear(lastAllowedDate)}.`,
-      );
-}
-
-export function createEventParsers(
   original: EventRecord | undefined,
   clock: Clock,
-  termEndDate: LocalDate | null,
-): FieldParsers<EventFormValues, EventDraft> {
-  const asksNewDate = (values: EventFormValues): boolean =>
-    needsNewDate(getStatus(values, clock), original);
-  const hasNewDate = (values: EventFormValues): boolean =>
-    asksNewDate(values) && !values.awaitsNewDate;
-  return {
-    addToCalendar: (values) => acceptValue(values.addToCalendar),
-    awaitsNewDate: (values) =>
-      acceptValue(asksNewDate(values) && values.awaitsNewDate),
-    date: (values) => parseDate(values.date),
-    frequency: (values) => acceptValue(values.frequency),
-    kind: (values) => acceptValue(values.kind),
-    location: (values) => parseText(values.location),
-    newDate: (values) =>
-      hasNewDate(values) ? parseDate(values.newDate) : acceptValue(null),
-    newTime: (values) =>
-      hasNewDate(values)
-        ? parseTime(values.newTime, clock.uses24HourClock)
-        : acceptValue(null),
-    notes: (values) => parseNotes(values.notes),
-    remind: (values) => acceptValue(values.remind),
-    repeatDates: (values) => parseRepeatDates(values, termEndDate),
-    status: (values) => acceptValue(getStatus(values, clock)),
-    time: (values) => parseTime(values.time, clock.uses24HourClock),
-    title: (values) => {
-      const title = parseText(values.title, eventTitleSchema);
-      return title.isValid
-        ? acceptValue(title.value ?? EVENT_KIND_LABELS[values.kind])
-        : title;
-    },
-    weekdays: (values) =>
-      values.frequency === 'weekly' && values.weekdays?.length === 0
-        ? rejectInput('Choose at least one day.')
-        : acceptValue(getWeekdays(values)),
-  };
+): EventTiming | null {
+  const { kind } = values;
+  if (values.status.asksNewDate && !values.awaitsNewDate) {
+    const startsAt = getNewStartsAt(values, clock);
+    return startsAt === null
+      ? null
+      : { frequency: null, kind, startsAt, status: 'scheduled' };
+  }
+  const startsAt = getStartsAt(values, clock);
+  const frequency = values.frequency ?? original?.frequency ?? null;
+  return startsAt === null
+    ? null
+    : { frequency, kind, startsAt, status: getStatus(values, clock) };
 }

@@ -57,16 +57,19 @@ function countMonthsBetween(from: LocalDate, to: LocalDate): number {
   return (end.year - start.year) * 12 + end.month - start.month;
 }
 
-function moveOccurrenceDate(
+/** The date that the series gives `event`, even if it was moved on its own. */
+export function getSeriesDate(event: EventRecord): LocalDate {
+  return event.movedFromDate ?? getDate(event.startsAt);
+}
+
+/** The series date of `occurrence` after the one on `fromDate` moves to `toDate`. */
+function moveSeriesDate(
   occurrence: EventRecord,
   fromDate: LocalDate,
   toDate: LocalDate,
 ): LocalDate {
-  const date = getDate(occurrence.startsAt);
-  if (fromDate === toDate) {
-    return date;
-  }
-  if (occurrence.frequency === 'monthly') {
+  const date = getSeriesDate(occurrence);
+  if (occurrence.frequency === 'monthly' && fromDate !== toDate) {
     return addMonths(toDate, countMonthsBetween(fromDate, date));
   }
   // Moving the Monday of a Monday and Thursday series leaves the Thursdays.
@@ -78,11 +81,15 @@ function moveOccurrenceDate(
     : addDays(date, countDaysBetween(fromDate, toDate));
 }
 
+function isDateChanged(original: EventRecord, edited: EventRecord): boolean {
+  return getDate(original.startsAt) !== getDate(edited.startsAt);
+}
+
 /**
- * Repeats the difference between `original` and `edited` on `occurrence`. An
- * occurrence with a recorded status keeps that status and its date and time.
+ * Repeats the difference between `original` and `edited` on `occurrence`. One
+ * with a recorded status keeps its start, and one moved on its own its date.
  */
-export function applySharedChanges(
+function applySharedChanges(
   occurrence: EventRecord,
   original: EventRecord,
   edited: EventRecord,
@@ -94,20 +101,46 @@ export function applySharedChanges(
     }
   }
   if (
-    occurrence.status === 'scheduled' &&
-    original.startsAt !== edited.startsAt
+    occurrence.status !== 'scheduled' ||
+    original.startsAt === edited.startsAt
   ) {
-    const isTimeChanged =
-      getTime(original.startsAt) !== getTime(edited.startsAt);
-    result.startsAt = createDateTime(
-      moveOccurrenceDate(
-        occurrence,
-        getDate(original.startsAt),
-        getDate(edited.startsAt),
-      ),
-      getTime((isTimeChanged ? edited : occurrence).startsAt),
-    );
-    result.timeZone = edited.timeZone;
+    return result;
   }
-  return result;
+  const seriesDate = isDateChanged(original, edited)
+    ? moveSeriesDate(
+        occurrence,
+        getSeriesDate(original),
+        getDate(edited.startsAt),
+      )
+    : getSeriesDate(occurrence);
+  const date =
+    occurrence.movedFromDate === null
+      ? seriesDate
+      : getDate(occurrence.startsAt);
+  const isTimeChanged = getTime(original.startsAt) !== getTime(edited.startsAt);
+  return {
+    ...result,
+    movedFromDate: date === seriesDate ? null : seriesDate,
+    startsAt: createDateTime(
+      date,
+      getTime((isTimeChanged ? edited : occurrence).startsAt),
+    ),
+    timeZone: edited.timeZone,
+  };
+}
+
+/** "This and later ones": `edited` first, then the changed `laterOccurrences`. */
+export function editSeries(
+  original: EventRecord,
+  edited: EventRecord,
+  laterOccurrences: readonly EventRecord[],
+): EventRecord[] {
+  return [
+    isDateChanged(original, edited)
+      ? { ...edited, movedFromDate: null }
+      : edited,
+    ...laterOccurrences.map((occurrence) =>
+      applySharedChanges(occurrence, original, edited),
+    ),
+  ];
 }

@@ -34,7 +34,11 @@ function buildEventTrack(
     rescheduled: 0,
     scheduled: 0,
   };
-  for (const event of pastEvents) {
+  // A report submitted early counts, although its deadline is still ahead.
+  const answeredEvents = futureEvents.filter(
+    ({ status }) => status !== 'scheduled',
+  );
+  for (const event of pastEvents.concat(answeredEvents)) {
     if (event.kind === kind) {
       counts[event.status] += 1;
     }

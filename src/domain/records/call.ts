@@ -19,6 +19,8 @@ export const CALL_OUTCOME_LABELS: Record<CallOutcome, string> = {
   tested: 'Tested',
 };
 
+export const PENDING_TEST_LABEL = 'Test due';
+
 /** "Not called" alone can be read as "I did not call". */
 export const CALL_OUTCOME_CAPTIONS: Record<CallOutcome, string> = {
   excused: 'Approved in advance',

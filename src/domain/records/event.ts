@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 import {
   createTextSchema,
+  dateSchema,
   dateTimeSchema,
   idSchema,
   notesSchema,
@@ -78,6 +79,8 @@ export const eventSchema = z.object({
   id: idSchema,
   kind: z.enum(EVENT_KINDS),
   location: shortTextSchema.nullable(),
+  /** The date that the series gave this occurrence, if it alone was moved off it. */
+  movedFromDate: dateSchema.nullable(),
   notes: notesSchema.nullable(),
   remind: z.boolean(),
   seriesId: idSchema.nullable(),

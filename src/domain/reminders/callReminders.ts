@@ -16,6 +16,7 @@ import {
 } from '../time/localDateTime';
 import type { Reminder } from './reminder';
 import type { ScheduleInput } from './scheduleInput';
+import { getSecondReminderTime } from './secondReminderTime';
 
 const SECOND_REMINDER_COUNT = 3;
 
@@ -88,7 +89,7 @@ function buildSecondReminders(
   input: ScheduleInput,
 ): Reminder[] {
   const { now, settings } = input;
-  const time = settings.secondReminderTime;
+  const time = getSecondReminderTime(settings);
   if (!settings.secondReminderOn || time === settings.dailyReminderTime) {
     return [];
   }

@@ -5,7 +5,11 @@ import type { ReminderOffset } from '../records/settings';
 import { createDateTime, getDate } from '../time/localDateTime';
 import { getEventTriggers, type EventTrigger } from './eventTriggers';
 import { shiftByDays } from './occurrences';
-import { compareFireTimes, type Reminder } from './reminder';
+import {
+  compareFireTimes,
+  getEventReminderId,
+  type Reminder,
+} from './reminder';
 import { createEventTextGetter, type EventTextGetter } from './reminderText';
 import type { ScheduleInput } from './scheduleInput';
 
@@ -134,7 +138,7 @@ function buildSelectedReminders(
       eventId: event.id,
       fireAt,
       hasAllClearAction: false,
-      id: `event-${event.id}-${offset}`,
+      id: getEventReminderId(event.id, offset),
       kind: 'deadline',
       repeat: null,
       title,

@@ -2,7 +2,7 @@ import { createAppUrl } from '../appLink';
 import type { PendingTest } from '../records/call';
 import { addMinutes, type LocalDateTime } from '../time/localDateTime';
 import type { Reminder } from './reminder';
-import { formatDueTime } from './reminderText';
+import { formatReminderTime } from './reminderText';
 import type { ScheduleInput } from './scheduleInput';
 
 const LEAD_MINUTES = [120, 60];
@@ -25,7 +25,7 @@ export function buildPendingTestReminders({
 }: ScheduleInput): Reminder[] {
   return pendingTests.flatMap((pendingTest) =>
     getPendingTestFireTimes(pendingTest, now).map((fireAt) => ({
-      body: `Go by ${formatDueTime(pendingTest.dueAt, uses24HourClock)}.`,
+      body: `Go by ${formatReminderTime(pendingTest.dueAt, uses24HourClock)}.`,
       eventId: null,
       fireAt,
       hasAllClearAction: false,

@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 import { dateTimeSchema, idSchema } from '../records/fields';
 import { scheduledNotificationSchema } from '../records/scheduledNotification';
+import type { ReminderOffset } from '../records/settings';
 
 export const reminderSchema = scheduledNotificationSchema
   .pick({ eventId: true, kind: true })
@@ -30,4 +31,11 @@ export function compareFireTimes(
     return 0;
   }
   return left.fireAt < right.fireAt ? -1 : 1;
+}
+
+export function getEventReminderId(
+  eventId: string,
+  offset: ReminderOffset,
+): string {
+  return `event-${eventId}-${offset}`;
 }

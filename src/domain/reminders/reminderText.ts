@@ -16,7 +16,7 @@ const OFFSET_PHRASES: Record<ReminderOffset, string> = {
 };
 
 /** "Fri, Jan 22 at 2:00 PM". It stays true when the reminder is read days later. */
-export function formatDueTime(
+export function formatReminderTime(
   dueAt: LocalDateTime,
   uses24HourClock: boolean,
 ): string {
@@ -35,7 +35,7 @@ export function createEventTextGetter(
   { settings, uses24HourClock }: ScheduleInput,
 ): EventTextGetter {
   const { location, title } = getPublicEventText(event, settings.showDetails);
-  const dueTime = formatDueTime(event.startsAt, uses24HourClock);
+  const dueTime = formatReminderTime(event.startsAt, uses24HourClock);
   const details =
     location === null ? `${dueTime}.` : `${dueTime} · ${location}`;
   const separator = location === null ? ' ' : ' · ';

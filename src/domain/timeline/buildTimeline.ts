@@ -28,6 +28,16 @@ export type RecordItem =
 
 export type TimelineItem = MonthHeader | RecordItem | UpcomingHeader;
 
+/** Cancelled events do not count, so that they cannot fold a scheduled one away. */
+function countUnfoldedEvents(events: readonly EventRecord[]): number {
+  const lastShownEvent = events
+    .filter(({ status }) => status === 'scheduled')
+    .slice(0, UNFOLDED_UPCOMING_COUNT)
+    .pop();
+  const scheduledEnd = lastShownEvent ? events.indexOf(lastShownEvent) + 1 : 0;
+  return Math.max(scheduledEnd, UNFOLDED_UPCOMING_COUNT);
+}
+
 function buildUpcomingItems(
   events: readonly EventRecord[],
   isUnfolded: boolean,
@@ -35,12 +45,11 @@ function buildUpcomingItems(
   if (events.length === 0) {
     return [];
   }
-  const shownEvents = isUnfolded
-    ? events
-    : events.slice(0, UNFOLDED_UPCOMING_COUNT);
+  const unfoldedCount = countUnfoldedEvents(events);
+  const shownEvents = isUnfolded ? events : events.slice(0, unfoldedCount);
   return [
     {
-      foldableCount: Math.max(0, events.length - UNFOLDED_UPCOMING_COUNT),
+      foldableCount: Math.max(0, events.length - unfoldedCount),
       type: 'upcomingHeader',
     },
     ...shownEvents

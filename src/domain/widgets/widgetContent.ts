@@ -8,6 +8,7 @@ import { formatHoursProgress, type HoursProgress } from '../progress/hours';
 import { formatDaysLeft, type TermProgress } from '../progress/term';
 import {
   CALL_OUTCOME_LABELS,
+  PENDING_TEST_LABEL,
   type CallOutcome,
   type CallsByDate,
   type PendingTest,
@@ -42,7 +43,6 @@ export interface WidgetInput {
   uses24HourClock: boolean;
 }
 
-const PENDING_TEST_LABEL = 'Test due';
 const PROGRESS_URL = createAppUrl({ target: 'progress' });
 const TODAY_URL = createAppUrl({ target: 'today' });
 

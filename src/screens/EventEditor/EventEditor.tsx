@@ -13,10 +13,9 @@ import { DateField } from '@/components/organisms/DateField';
 import { StackScreen } from '@/components/templates/StackScreen';
 import {
   createEventFormValues,
-  createEventParsers,
-  getStartsAt,
-  getStatus,
+  getRemindedTiming,
 } from '@/domain/events/eventForm';
+import { createEventParsers } from '@/domain/events/eventParsers';
 import { getLaterOccurrences } from '@/domain/events/series';
 import {
   EVENT_KIND_LABELS,
@@ -54,7 +53,7 @@ export function EventEditor({
   const { endDate } = useAppSelector(selectProfile);
   const form = useParsedForm(
     createEventFormValues(original, clock.uses24HourClock, initialStatus),
-    createEventParsers(original, clock, endDate),
+    createEventParsers(clock, endDate),
   );
   const { getFieldProps, setValue, values } = form;
   const { kind } = values;
@@ -84,9 +83,7 @@ export function EventEditor({
     setValue('kind', newKind);
   }
 
-  const startsAt = getStartsAt(values, clock);
-  const frequency = values.frequency ?? original?.frequency ?? null;
-  const statusFields = <StatusFields form={form} original={original} />;
+  const statusFields = <StatusFields form={form} />;
   return (
     <StackScreen
       footer={<SaveButton onSave={saveEvent} result={form.result} />}
@@ -139,11 +136,7 @@ export function EventEditor({
           original={original}
         />
         <ReminderRow
-          event={
-            startsAt === null
-              ? null
-              : { frequency, kind, startsAt, status: getStatus(values, clock) }
-          }
+          event={getRemindedTiming(values, original, clock)}
           onChange={(isOn) => setValue('remind', isOn)}
           value={values.remind}
         />

@@ -13,7 +13,8 @@ export function EventEditorScreen({
   navigation,
   route: { params },
 }: RootScreenProps<'EventEditor'>): ReactNode {
-  // An edit is relative to the events as they were when the editor opened.
+  // An edit is relative to the events as they were when the editor opened, so
+  // that saving again after a failed write does not move a series twice.
   const [events] = useState(useAppSelector(selectEvents));
   const original = params && events.find(({ id }) => id === params.eventId);
   const goBack = (): void => navigation.goBack();

@@ -10,15 +10,10 @@ import { DateField } from '@/components/organisms/DateField';
 import {
   getStartsAt,
   getStatus,
-  needsNewDate,
   type EventDraft,
   type EventFormValues,
 } from '@/domain/events/eventForm';
-import {
-  EVENT_STATUSES,
-  getStatusLabel,
-  type EventRecord,
-} from '@/domain/records/event';
+import { EVENT_STATUSES, getStatusLabel } from '@/domain/records/event';
 import { getDate } from '@/domain/time/localDateTime';
 import { useAppSelector } from '@/hooks/store';
 import type { Form } from '@/hooks/useParsedForm';
@@ -26,21 +21,24 @@ import { selectClock } from '@/store/selectors';
 
 interface Props {
   form: Form<EventFormValues, EventDraft>;
-  original: EventRecord | undefined;
 }
 
-export function StatusFields({ form, original }: Props): ReactNode {
+export function StatusFields({ form }: Props): ReactNode {
   const clock = useAppSelector(selectClock);
   const { getFieldProps, setValue, values } = form;
   const status = getStatus(values, clock);
-  const asksNewDate = needsNewDate(status, original);
+  const { asksNewDate } = values.status;
   return (
     <>
       <ChipGroup
         getOptionLabel={(option) => getStatusLabel(option, values.kind)}
         label="Status"
         onChange={(value) =>
-          setValue('status', { chosenAt: getStartsAt(values, clock), value })
+          setValue('status', {
+            asksNewDate: value === 'rescheduled',
+            chosenAt: getStartsAt(values, clock),
+            value,
+          })
         }
         options={EVENT_STATUSES}
         value={status}

@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useShowDialog } from '@/components/organisms/Dialog';
 import { buildEvents } from '@/domain/events/buildEvents';
 import type { EventDraft } from '@/domain/events/eventForm';
-import { applySharedChanges, hasSharedChanges } from '@/domain/events/series';
+import { editSeries, hasSharedChanges } from '@/domain/events/series';
 import type { EventRecord } from '@/domain/records/event';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -12,7 +12,7 @@ import type { SavableForm } from '@/hooks/useFormSave';
 import { useNewId } from '@/hooks/useNewId';
 import { useScreenForm } from '@/hooks/useScreenForm';
 import { requestNotificationPermission } from '@/store/reminders/permission';
-import { selectClock, selectEvents } from '@/store/selectors';
+import { selectClock, selectEvents, selectIsPro } from '@/store/selectors';
 import { deleteEvents, saveEvents } from '@/store/slices/events';
 
 interface EventActions {
@@ -31,9 +31,10 @@ export function useEventActions(
   const saveForm = useScreenForm(form);
   const clock = useAppSelector(selectClock);
   const currentEvents = useAppSelector(selectEvents);
+  const isPro = useAppSelector(selectIsPro);
   const idPrefix = useNewId();
 
-  /** Resolves to the later occurrences that change too, or null when cancelled. */
+  /** Resolves to `edited` and the later occurrences that change too, or null when cancelled. */
   async function askEditScope(
     edited: EventRecord,
   ): Promise<EventRecord[] | null> {
@@ -42,17 +43,14 @@ export function useEventActions(
       laterOccurrences.length === 0 ||
       !hasSharedChanges(original, edited)
     ) {
-      return [];
+      return [edited];
     }
-    const changedOccurrences = laterOccurrences.map((occurrence) =>
-      applySharedChanges(occurrence, original, edited),
-    );
     return showDialog({
       actions: [
-        { label: 'This one', value: [] },
+        { label: 'This one', value: [edited] },
         {
           label: 'This and later ones',
-          value: changedOccurrences,
+          value: editSeries(original, edited, laterOccurrences),
           variant: 'tonal',
         },
       ],
@@ -97,20 +95,23 @@ export function useEventActions(
       }
     },
     saveEvent: async (draft) => {
-      const builtEvents = buildEvents(draft, { clock, idPrefix, original });
-      const occurrences = await askEditScope(builtEvents[0]);
-      if (occurrences === null) {
+      const [edited, ...addedEvents] = buildEvents(draft, {
+        clock,
+        idPrefix,
+        isPro,
+        original,
+      });
+      const editedEvents = await askEditScope(edited);
+      if (editedEvents === null) {
         return;
       }
+      const events = [...editedEvents, ...addedEvents];
       // An attempt whose write failed has left its events in the store.
       const earlierAttemptIds = currentEvents
         .map(({ id }) => id)
         .filter((id) => id.startsWith(idPrefix));
-      await saveForm([
-        deleteEvents(earlierAttemptIds),
-        saveEvents([...builtEvents, ...occurrences]),
-      ]);
-      const expectsReminder = builtEvents.some(
+      await saveForm([deleteEvents(earlierAttemptIds), saveEvents(events)]);
+      const expectsReminder = events.some(
         (event) =>
           event.remind &&
           event.status === 'scheduled' &&

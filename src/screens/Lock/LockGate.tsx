@@ -1,5 +1,5 @@
 import { use, useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { useAndroidBack } from '@/components/atoms/useAndroidBack';
 import { ScreenNoticeContext } from '@/context/ScreenNoticeContext';
@@ -60,5 +60,9 @@ const styles = StyleSheet.create({
   content: { flex: 1 },
   // With `display: 'none'`, Fabric on iOS destroys the native views, and with
   // them the native stack's view controllers and every scroll position.
-  hidden: { opacity: 0, pointerEvents: 'none' },
+  // Android keeps them, and takes them out of the keyboard's focus order.
+  hidden:
+    Platform.OS === 'ios'
+      ? { opacity: 0, pointerEvents: 'none' }
+      : { display: 'none' },
 });

@@ -8,11 +8,10 @@ import { Footnote } from '@/components/molecules/Footnote';
 import { SaveButton } from '@/components/molecules/SaveButton';
 import { DateField } from '@/components/organisms/DateField';
 import { StackScreen } from '@/components/templates/StackScreen';
-import { formatDollars } from '@/domain/format/numbers';
-import { parsePastDate, toDateInput } from '@/domain/input/date';
-import { parseAmount } from '@/domain/input/decimal';
-import { acceptValue } from '@/domain/input/parseResult';
-import { parseNotes, parseText } from '@/domain/input/text';
+import {
+  createPaymentFormValues,
+  createPaymentParsers,
+} from '@/domain/payments/paymentForm';
 import {
   PAYMENT_CATEGORIES,
   PAYMENT_CATEGORY_LABELS,
@@ -40,21 +39,8 @@ export function PaymentEditorScreen({
   const { createdAt, id } = original ?? { createdAt: now, id: newId };
 
   const form = useParsedForm(
-    {
-      amountCents: original ? formatDollars(original.amountCents) : '',
-      category:
-        (original ?? payments.at(-1))?.category ?? PAYMENT_CATEGORIES[0],
-      date: toDateInput(original?.date ?? today),
-      notes: original?.notes ?? '',
-      reference: original?.reference ?? '',
-    },
-    {
-      amountCents: (values) => parseAmount(values.amountCents),
-      category: (values) => acceptValue(values.category),
-      date: (values) => parsePastDate(values.date, today, original?.date),
-      notes: (values) => parseNotes(values.notes),
-      reference: (values) => parseText(values.reference),
-    },
+    createPaymentFormValues(original, today, payments.at(-1)),
+    createPaymentParsers(original, today),
   );
   const saveForm = useScreenForm(form);
 

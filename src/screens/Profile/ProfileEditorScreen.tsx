@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 
 import { SaveButton } from '@/components/molecules/SaveButton';
 import { StackScreen } from '@/components/templates/StackScreen';
-import { changeCallWeekdays } from '@/domain/calls/callDays';
+import {
+  changeCallWeekdays,
+  FIRST_EFFECTIVE_DATE,
+} from '@/domain/calls/callDays';
 import {
   createProfileFormValues,
   PROFILE_PARSERS,
@@ -13,6 +16,7 @@ import { useParsedForm } from '@/hooks/useParsedForm';
 import { useScreenForm } from '@/hooks/useScreenForm';
 import type { RootScreenProps } from '@/navigation/routes';
 import {
+  selectCallsByDate,
   selectCallWeekdays,
   selectProfile,
   selectToday,
@@ -26,6 +30,7 @@ export function ProfileEditorScreen({
 }: RootScreenProps<'ProfileEditor'>): ReactNode {
   const profile = useAppSelector(selectProfile);
   const today = useAppSelector(selectToday);
+  const callsByDate = useAppSelector(selectCallsByDate);
   const currentWeekdays = useAppSelector(selectCallWeekdays);
   const form = useParsedForm(
     createProfileFormValues(profile, currentWeekdays),
@@ -37,9 +42,12 @@ export function ProfileEditorScreen({
     callWeekdays,
     ...fields
   }: ProfileDraft): Promise<boolean> {
+    // Without a logged call there is no history to preserve, as at setup.
+    const effectiveDate =
+      Object.keys(callsByDate).length > 0 ? today : FIRST_EFFECTIVE_DATE;
     const callWeekdaysChanges = changeCallWeekdays(
       profile.callWeekdaysChanges,
-      today,
+      effectiveDate,
       callWeekdays,
     );
     return saveForm([updateProfile({ ...fields, callWeekdaysChanges })]);

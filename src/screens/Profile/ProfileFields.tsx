@@ -1,7 +1,7 @@
 import Palette from 'lucide-react-native/icons/palette';
 import Phone from 'lucide-react-native/icons/phone';
 import Timer from 'lucide-react-native/icons/timer';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { ChipGroup } from '@/components/molecules/ChipGroup';
 import { FieldPair } from '@/components/molecules/fields/FieldPair';
@@ -41,6 +41,15 @@ export function ProfileFields({ children, form }: Props): ReactNode {
   const hasTestLineError = Boolean(
     errors.colorAssigned ?? errors.testLinePhone ?? errors.testLineNote,
   );
+  const [lastWeekdays, setLastWeekdays] = useState(ALL_WEEKDAYS);
+
+  function toggleTestLine(isOn: boolean): void {
+    if (!isOn) {
+      setLastWeekdays(values.callWeekdays);
+    }
+    setValue('callWeekdays', isOn ? lastWeekdays : []);
+  }
+
   return (
     <>
       <Section title="Your term">
@@ -78,9 +87,7 @@ export function ProfileFields({ children, form }: Props): ReactNode {
           <SwitchRow
             caption="A number you call to hear if you must test"
             glyph={{ color: 'success', icon: Phone }}
-            onChange={(isOn) =>
-              setValue('callWeekdays', isOn ? ALL_WEEKDAYS : [])
-            }
+            onChange={toggleTestLine}
             title="I call a test line"
             value={hasTestLine}
           />

@@ -9,7 +9,10 @@ import { SaveButton } from '@/components/molecules/SaveButton';
 import { Section } from '@/components/molecules/Section';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { StackScreen } from '@/components/templates/StackScreen';
-import { changeCallWeekdays } from '@/domain/calls/callDays';
+import {
+  changeCallWeekdays,
+  FIRST_EFFECTIVE_DATE,
+} from '@/domain/calls/callDays';
 import { acceptValue } from '@/domain/input/parseResult';
 import { parseConditionLines } from '@/domain/input/text';
 import { parseTime, toTimeInput } from '@/domain/input/time';
@@ -20,7 +23,7 @@ import {
 import { createConditions } from '@/domain/records/condition';
 import { EMPTY_PROFILE } from '@/domain/records/profile';
 import { DEFAULT_SETTINGS } from '@/domain/records/settings';
-import { ALL_WEEKDAYS, fromEpochDay } from '@/domain/time/localDate';
+import { ALL_WEEKDAYS } from '@/domain/time/localDate';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useNewId } from '@/hooks/useNewId';
 import { useParsedForm } from '@/hooks/useParsedForm';
@@ -33,9 +36,6 @@ import { updateProfile } from '@/store/slices/profile';
 import { updateSettings } from '@/store/slices/settings';
 
 import { ProfileFields } from './ProfileFields';
-
-/** The call days chosen at setup also hold for days that are backfilled. */
-const FIRST_EFFECTIVE_DATE = fromEpochDay(0);
 
 export function SetupScreen({
   navigation,

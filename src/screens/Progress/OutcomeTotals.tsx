@@ -7,8 +7,11 @@ import { Row } from '@/components/atoms/Stack';
 import { CALL_OUTCOME_GLYPHS, PENDING_TEST_GLYPH } from '@/components/glyphs';
 import { formatNumber } from '@/domain/format/numbers';
 import type { OutcomeCounts } from '@/domain/progress/callCounts';
-import { CALL_OUTCOME_LABELS, CALL_OUTCOMES } from '@/domain/records/call';
-import { PENDING_TEST_LABEL } from '@/hooks/useCallDay';
+import {
+  CALL_OUTCOME_LABELS,
+  CALL_OUTCOMES,
+  PENDING_TEST_LABEL,
+} from '@/domain/records/call';
 
 interface TotalProps {
   count: number;

@@ -6,10 +6,11 @@ import { TextField } from '@/components/molecules/fields/TextField';
 import { SaveButton } from '@/components/molecules/SaveButton';
 import { DateField } from '@/components/organisms/DateField';
 import { StackScreen } from '@/components/templates/StackScreen';
-import { parsePastDate, toDateInput } from '@/domain/input/date';
-import { parseHoursWorked } from '@/domain/input/decimal';
-import { parseNotes, parseText } from '@/domain/input/text';
 import { getSuggestions, listRecentValues } from '@/domain/search';
+import {
+  createServiceEntryFormValues,
+  createServiceEntryParsers,
+} from '@/domain/serviceEntries/serviceEntryForm';
 import { getDate } from '@/domain/time/localDateTime';
 import { useAppSelector } from '@/hooks/store';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -40,18 +41,8 @@ export function ServiceEntryEditorScreen({
   );
 
   const form = useParsedForm(
-    {
-      date: toDateInput(original?.date ?? today),
-      hours: String(original?.hours ?? ''),
-      notes: original?.notes ?? '',
-      organization: original?.organization ?? '',
-    },
-    {
-      date: (values) => parsePastDate(values.date, today, original?.date),
-      hours: (values) => parseHoursWorked(values.hours),
-      notes: (values) => parseNotes(values.notes),
-      organization: (values) => parseText(values.organization),
-    },
+    createServiceEntryFormValues(original, today),
+    createServiceEntryParsers(original, today),
   );
   const saveForm = useScreenForm(form);
 

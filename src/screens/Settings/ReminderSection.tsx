@@ -8,6 +8,7 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { formatTime } from '@/domain/format/times';
+import { getSecondReminderTime } from '@/domain/reminders/secondReminderTime';
 import { describeOffsets } from '@/domain/reminders/summaries';
 import { useAppSelector } from '@/hooks/store';
 import {
@@ -29,7 +30,10 @@ export function ReminderSection(): ReactNode {
       selectAreNotificationsOff(state) || selectExpectsReminders(state),
   );
   const firstTime = formatTime(settings.dailyReminderTime, uses24HourClock);
-  const secondTime = formatTime(settings.secondReminderTime, uses24HourClock);
+  const secondTime = formatTime(
+    getSecondReminderTime(settings),
+    uses24HourClock,
+  );
   return (
     <Section title="Reminders">
       {showsProblem && <ReminderProblemNotice />}

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/molecules/Notice';
+import { useAppDispatch } from '@/hooks/store';
 import { useSave } from '@/hooks/useSave';
+import { dismissRefusals } from '@/store/persistence/thunks';
 import type { WriteError } from '@/store/slices/storage';
 
 export function WriteErrorNotice({ error }: { error: WriteError }): ReactNode {
+  const dispatch = useAppDispatch();
   const save = useSave();
   return error === 'writeFailed' ? (
     <Notice
@@ -18,7 +21,7 @@ export function WriteErrorNotice({ error }: { error: WriteError }): ReactNode {
     />
   ) : (
     <Notice
-      action={{ label: 'OK', onPress: () => save([]) }}
+      action={{ label: 'OK', onPress: () => dispatch(dismissRefusals()) }}
       color="error"
       message="Daykeep has no room for more records of this kind. Shorten long notes or delete old entries first."
       title="Not saved"

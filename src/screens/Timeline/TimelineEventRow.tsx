@@ -6,6 +6,7 @@ import { Icon } from '@/components/atoms/Icon';
 import { Pill } from '@/components/atoms/Pill';
 import { EVENT_KIND_GLYPHS, EVENT_STATUS_GLYPHS } from '@/components/glyphs';
 import { EventRow } from '@/components/organisms/EventRow';
+import { isUnanswered, UNANSWERED_LABEL } from '@/domain/events/unanswered';
 import { formatDayCountdown } from '@/domain/format/times';
 import { getStatusLabel, type EventRecord } from '@/domain/records/event';
 import { getDate, type LocalDateTime } from '@/domain/time/localDateTime';
@@ -22,8 +23,8 @@ function getPillProps(
   if (event.status !== 'scheduled') {
     return { ...glyph, label: getStatusLabel(event.status, event.kind) };
   }
-  if (event.startsAt <= now) {
-    return { ...glyph, label: 'No answer' };
+  if (isUnanswered(event, now)) {
+    return { ...glyph, label: UNANSWERED_LABEL };
   }
   return isNext
     ? {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/atoms/Button';
 import { Pill } from '@/components/atoms/Pill';
@@ -18,6 +18,8 @@ import { saveEvents } from '@/store/slices/events';
 import { EventQuestionCard } from './EventQuestionCard';
 
 const ANSWERS = ['attended', 'missed', 'rescheduled', 'cancelled'] as const;
+/** The next question takes the same position, and a double tap must not answer it. */
+const ANSWER_PAUSE_MS = 600;
 
 /** Asks about one past event at a time, the most recent first. */
 export function AttendanceCard(): ReactNode {
@@ -25,6 +27,7 @@ export function AttendanceCard(): ReactNode {
   const save = useSave();
   const events = useAppSelector(selectUnansweredEvents);
   const [event] = events;
+  const [isPaused, setIsPaused] = useState(false);
   if (event === undefined) {
     return null;
   }
@@ -34,6 +37,8 @@ export function AttendanceCard(): ReactNode {
       navigation.navigate('EventEditor', { eventId: answeredEvent.id, status });
       return;
     }
+    setIsPaused(true);
+    setTimeout(() => setIsPaused(false), ANSWER_PAUSE_MS);
     void save([saveEvents([{ ...answeredEvent, status }])], {
       message: 'Saved',
       undoActions: [saveEvents([answeredEvent])],
@@ -54,6 +59,7 @@ export function AttendanceCard(): ReactNode {
         {ANSWERS.map((status) => (
           <Button
             compact
+            disabled={isPaused}
             grow
             icon={EVENT_STATUS_GLYPHS[status].icon}
             iconColor={EVENT_STATUS_GLYPHS[status].color}

@@ -10,13 +10,14 @@ import { CALL_OUTCOME_GLYPHS, PENDING_TEST_GLYPH } from '@/components/glyphs';
 import { CardHeader } from '@/components/molecules/CardHeader';
 import { Footnote } from '@/components/molecules/Footnote';
 import { isCallDay } from '@/domain/calls/callDays';
+import { createNotCalledCall } from '@/domain/calls/createNotCalledCall';
 import { formatTime } from '@/domain/format/times';
 import {
   CALL_OUTCOME_CAPTIONS,
   CALL_OUTCOME_LABELS,
   type ColorCall,
 } from '@/domain/records/call';
-import { getDate, getTime } from '@/domain/time/localDateTime';
+import { getDate } from '@/domain/time/localDateTime';
 import { useAppSelector } from '@/hooks/store';
 import { useOpenContact } from '@/hooks/useOpenContact';
 import { useSave } from '@/hooks/useSave';
@@ -60,13 +61,7 @@ export function CallCard(): ReactNode {
   const emptyStatus = isCallDue ? 'Not logged' : 'No call today';
 
   function logNotCalled(): Promise<boolean> {
-    const action = saveCall({
-      calledAt: getTime(now),
-      createdAt: now,
-      date: today,
-      note: null,
-      outcome: 'notCalled',
-    });
+    const action = saveCall(createNotCalledCall(today, now));
     return save([action], {
       message: 'Saved',
       undoActions: [deleteCall(today)],

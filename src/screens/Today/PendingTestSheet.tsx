@@ -7,13 +7,15 @@ import { SaveButton } from '@/components/molecules/SaveButton';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useOpenOverlay } from '@/context/OverlayContext';
+import {
+  createPendingTestFormValues,
+  createPendingTestParsers,
+  type PendingTestDraft,
+} from '@/domain/calls/pendingTestForm';
 import { formatRelativeDate } from '@/domain/format/dates';
-import { acceptValue, rejectInput } from '@/domain/input/parseResult';
-import { parseNotes } from '@/domain/input/text';
-import { parseTime, toTimeInput } from '@/domain/input/time';
 import { CALL_OUTCOME_LABELS } from '@/domain/records/call';
 import { addDays, type LocalDate } from '@/domain/time/localDate';
-import { createDateTime, getDate, getTime } from '@/domain/time/localDateTime';
+import { createDateTime, getDate } from '@/domain/time/localDateTime';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useParsedForm } from '@/hooks/useParsedForm';
 import { useSheetForm } from '@/hooks/useSheetForm';
@@ -28,7 +30,8 @@ interface Props {
 
 function PendingTestSheet({ callDate, onClose }: Props): ReactNode {
   const dispatch = useAppDispatch();
-  const { now, uses24HourClock } = useAppSelector(selectClock);
+  const clock = useAppSelector(selectClock);
+  const { now, uses24HourClock } = clock;
   const call = useAppSelector((state) => selectCall(state, callDate));
   const pendingTest = useAppSelector((state) =>
     selectPendingTest(state, callDate),
@@ -39,36 +42,12 @@ function PendingTestSheet({ callDate, onClose }: Props): ReactNode {
   const [dueDates] = useState([today, addDays(today, 1)]);
 
   const form = useParsedForm(
-    {
-      dueDate:
-        pendingTest && pendingTest.dueAt > now
-          ? getDate(pendingTest.dueAt)
-          : today,
-      dueTime: toTimeInput(
-        pendingTest ? getTime(pendingTest.dueAt) : lastDueTime,
-        uses24HourClock,
-      ),
-      note: pendingTest?.note ?? call?.note ?? '',
-    },
-    {
-      dueTime: ({ dueDate, dueTime }) => {
-        const time = parseTime(dueTime, uses24HourClock);
-        if (!time.isValid) {
-          return time;
-        }
-        return createDateTime(dueDate, time.value) > now
-          ? acceptValue(time.value)
-          : rejectInput('That time has passed. Choose a later time or day.');
-      },
-      note: ({ note }) => parseNotes(note),
-    },
+    createPendingTestFormValues({ call, lastDueTime, pendingTest }, clock),
+    createPendingTestParsers(clock),
   );
   const { requestClose, saveForm } = useSheetForm(form, onClose);
 
-  async function saveTest({
-    dueTime,
-    note,
-  }: NonNullable<typeof form.result>): Promise<void> {
+  async function saveTest({ dueTime, note }: PendingTestDraft): Promise<void> {
     const dueAt = createDateTime(form.values.dueDate, dueTime);
     const createdAt = pendingTest?.createdAt ?? now;
     await saveForm([savePendingTest({ callDate, createdAt, dueAt, note })]);

@@ -19,6 +19,15 @@ type RowResult =
   | { name: RowName; status: 'corrupt' | 'newerVersion' | 'rejected' }
   | (StoredRow & { status: 'absent' | 'decoded' });
 
+function createAbsentRow(name: RowName, key: string): RowResult {
+  return {
+    data: ROW_SLICES[name].getInitialState(),
+    key,
+    name,
+    status: 'absent',
+  };
+}
+
 async function readRow(
   storage: KeyValueStorage,
   storedKeys: readonly string[],
@@ -26,8 +35,7 @@ async function readRow(
 ): Promise<RowResult> {
   const key = findRowKey(storedKeys, name);
   if (!storedKeys.includes(key)) {
-    const data = ROW_SLICES[name].getInitialState();
-    return { data, key, name, status: 'absent' };
+    return createAbsentRow(name, key);
   }
   const text = await storage.getItem(key).catch(() => undefined);
   if (text === undefined) {
@@ -38,6 +46,10 @@ async function readRow(
     return { data: decodeRow(name, text ?? ''), key, name, status: 'decoded' };
   } catch (error) {
     const isNewer = error instanceof NewerVersionError;
+    if (!isNewer && name === 'scheduledNotifications') {
+      // The reminder listener rebuilds this row, so it must not block the records.
+      return createAbsentRow(name, key);
+    }
     return { name, status: isNewer ? 'newerVersion' : 'corrupt' };
   }
 }

@@ -47,10 +47,15 @@ export function retryWrites(): AppThunk<Promise<boolean>> {
   return (_dispatch, _getState, { persistence }) => persistence.flush();
 }
 
+/** Clears a `rowTooLarge` error that the user has read. */
+export function dismissRefusals(): AppThunk {
+  return (_dispatch, _getState, { persistence }) =>
+    persistence.dismissRefusals();
+}
+
 /**
  * Dispatches `actions` and resolves to true once the result is stored. A failure
- * also sets `storage.writeError`. No actions is the user's response to that
- * error: it dismisses `rowTooLarge` and retries earlier writes.
+ * also sets `storage.writeError`.
  */
 export function saveChanges(
   ...actions: UnknownAction[]
@@ -59,9 +64,6 @@ export function saveChanges(
     if (getState().storage.loadState.status !== 'loaded') {
       // The load would overwrite the change.
       return false;
-    }
-    if (actions.length === 0) {
-      persistence.dismissRefusals();
     }
     for (const action of actions) {
       dispatch(action);

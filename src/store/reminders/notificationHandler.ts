@@ -1,11 +1,12 @@
 import { parseAppUrl } from '@/domain/appLink';
+import { createNotCalledCall } from '@/domain/calls/createNotCalledCall';
 import {
   CALL_REMINDER_FIELDS,
   isCallRecorded,
 } from '@/domain/reminders/callReminders';
 import { getLastOccurrence } from '@/domain/reminders/occurrences';
 import type { Reminder } from '@/domain/reminders/reminder';
-import { getDate, getTime } from '@/domain/time/localDateTime';
+import { getDate } from '@/domain/time/localDateTime';
 import type { NotificationEvent } from '@/services/Notifier';
 import type { Services } from '@/services/Services';
 
@@ -33,15 +34,7 @@ function logAllClear(reminder: Reminder): AppThunk<Promise<boolean>> {
       return dispatch(retryWrites());
     }
     return dispatch(
-      saveChanges(
-        saveCall({
-          calledAt: date === getDate(clock.now) ? getTime(clock.now) : null,
-          createdAt: clock.now,
-          date,
-          note: null,
-          outcome: 'notCalled',
-        }),
-      ),
+      saveChanges(saveCall(createNotCalledCall(date, clock.now))),
     );
   };
 }

@@ -1,12 +1,13 @@
 import { shallowEqual } from 'react-redux';
 
 import type { ScheduledNotification } from '@/domain/records/scheduledNotification';
+import { getOutdatedReminderIds } from '@/domain/reminders/outdatedReminders';
 import { compareFireTimes, type Reminder } from '@/domain/reminders/reminder';
 import type { ScheduleInput } from '@/domain/reminders/scheduleInput';
 
 import { watchState, type StartListener } from '../listeners/watchState';
 import { saveChanges } from '../persistence/thunks';
-import { selectNow, selectToday } from '../selectors';
+import { selectEvents, selectNow, selectToday } from '../selectors';
 import { updateReminderStatus } from '../slices/reminderStatus';
 import { setScheduledNotifications } from '../slices/scheduledNotifications';
 import type { AppThunk, RootState } from '../types';
@@ -71,6 +72,15 @@ export const startReminderListener: StartListener = (store, services) => {
   const { notifier } = services;
   const reconciler = new ReminderReconciler(services);
   let handledResetCount = store.getState().session.resetCount;
+  let handledEvents = selectEvents(store.getState());
+
+  async function dismissOutdatedReminders(): Promise<void> {
+    const state = store.getState();
+    const events = selectEvents(state);
+    const ids = getOutdatedReminderIds(handledEvents, events, selectNow(state));
+    handledEvents = events;
+    await Promise.allSettled(ids.map((id) => notifier.dismiss(id)));
+  }
 
   async function reconcileReminders(): Promise<void> {
     const { resetCount } = store.getState().session;
@@ -79,6 +89,7 @@ export const startReminderListener: StartListener = (store, services) => {
       await notifier.cancelAll();
       handledResetCount = resetCount;
     }
+    await dismissOutdatedReminders();
     const [permission, canScheduleExactly] = await Promise.all([
       notifier.getPermission(),
       notifier.canScheduleExactly(),

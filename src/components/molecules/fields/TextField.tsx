@@ -61,7 +61,7 @@ export function TextField({
   ...inputProps
 }: Props): ReactNode {
   const { colors, isDark } = useTheme();
-  const focusedFieldRef = use(FocusedFieldContext);
+  const setFocusedField = use(FocusedFieldContext);
   const fieldRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
   // An empty required field asks for its value without reporting an error.
@@ -90,13 +90,13 @@ export function TextField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={1.6}
           onBlur={() => {
-            focusedFieldRef.current = null;
+            setFocusedField(null);
             setIsFocused(false);
             onBlur?.();
           }}
           onChangeText={(text) => onChange(text)}
           onFocus={() => {
-            focusedFieldRef.current = fieldRef.current;
+            setFocusedField(fieldRef.current);
             setIsFocused(true);
           }}
           onSubmitEditing={onNext}

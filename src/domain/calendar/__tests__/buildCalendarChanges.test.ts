@@ -21,7 +21,7 @@ function buildChanges(eventFields, inputs = {}) {
   });
 }
 
-it('creates an item without the title, location or notes by default', () => {
+test('creates an item without the title, location or notes by default', () => {
   const event = { location: 'Courtroom 4', notes: 'Bring receipts' };
 
   expect(buildChanges(event, { links: [] })).toEqual([
@@ -29,7 +29,7 @@ it('creates an item without the title, location or notes by default', () => {
   ]);
 });
 
-it('adds the title and location, and no notes, with showDetails', () => {
+test('adds the title and location, and no notes, with showDetails', () => {
   const event = { location: 'Courtroom 4', notes: 'Bring receipts' };
 
   expect(buildChanges(event, { showDetails: true })).toEqual([
@@ -41,7 +41,7 @@ it('adds the title and location, and no notes, with showDetails', () => {
   ]);
 });
 
-it.each([
+test.each([
   [{}, {}, ['verify']],
   [{ status: 'attended' }, {}, ['verify']],
   [{ title: 'A hidden title' }, {}, ['verify']],

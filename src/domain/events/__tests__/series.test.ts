@@ -1,5 +1,8 @@
 import { buildEvent } from '../../../../test/builders';
-import { applySharedChanges } from '../series';
+import { editSeries } from '../series';
+
+const applySharedChanges = (occurrence, original, edited) =>
+  editSeries(original, edited, [occurrence])[1];
 
 const monday = buildEvent({
   frequency: 'weekly',
@@ -56,3 +59,44 @@ test('an occurrence keeps its notes and the fields that the edit left alone', ()
     title: 'Evening group',
   });
 });
+
+test('an occurrence that was moved on its own keeps its date', () => {
+  const original = {
+    ...monday,
+    frequency: 'monthly',
+    startsAt: '2027-02-01T18:00',
+  };
+  const occurrence = {
+    ...original,
+    movedFromDate: '2027-03-01',
+    startsAt: '2027-02-26T18:00',
+  };
+  const edited = { ...original, startsAt: '2027-02-03T18:00' };
+  expect(applySharedChanges(occurrence, original, edited)).toMatchObject({
+    movedFromDate: '2027-03-03',
+    startsAt: '2027-02-26T18:00',
+  });
+});
+
+test.each([
+  ['weekly', '2027-01-25T18:00', '2027-01-27T18:00'],
+  ['every2Weeks', '2027-02-01T18:00', '2027-02-03T18:00'],
+])(
+  'a %s series moved from an already moved occurrence lands on the new weekday',
+  (frequency, startsAt, expected) => {
+    const original = {
+      ...monday,
+      frequency,
+      movedFromDate: '2027-01-18',
+      startsAt: '2027-01-19T18:00',
+    };
+    const edited = { ...original, startsAt: '2027-01-20T18:00' };
+    expect(
+      applySharedChanges(
+        buildOccurrence({ frequency, startsAt }),
+        original,
+        edited,
+      ).startsAt,
+    ).toBe(expected);
+  },
+);

@@ -1,6 +1,6 @@
 import { shouldLock } from '../lockTimeout';
 
-it.each([
+test.each([
   ['stays open after 59.999 s', 59_999, 59_999, false],
   ['locks after 60 s', 60_000, 60_000, true],
   ['locks when sleep paused the monotonic clock', 3_600_000, 5000, true],

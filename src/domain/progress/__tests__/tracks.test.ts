@@ -40,3 +40,13 @@ test('the next event of a track is the nearest one with status scheduled', () =>
     '2027-01-21T09:00',
   );
 });
+
+test('an event marked attended before its start is counted', () => {
+  const futureEvents = [
+    buildEvent({ kind: 'reportDeadline', status: 'attended' }),
+  ];
+  expect(buildEventTracks([], futureEvents).at(-1)).toMatchObject({
+    attendedCount: 1,
+    kind: 'reportDeadline',
+  });
+});

@@ -71,10 +71,15 @@ test.each([
   );
 });
 
-test('a second reminder at the daily time is omitted', () => {
+test('a second reminder at the daily time moves to a later hour', () => {
   expect(
     getTriggers({ settings: { ...TWICE, secondReminderTime: '06:30' } }),
-  ).toEqual(['2027-01-13T06:30 daily']);
+  ).toEqual([
+    '2027-01-12T08:00 once',
+    '2027-01-13T06:30 daily',
+    '2027-01-13T08:00 once',
+    '2027-01-14T08:00 once',
+  ]);
 });
 
 test.each([

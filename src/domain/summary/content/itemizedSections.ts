@@ -1,3 +1,4 @@
+import { isUnanswered, UNANSWERED_LABEL } from '../../events/unanswered';
 import { formatFullDate } from '../../format/dates';
 import { formatAmount, formatNumber } from '../../format/numbers';
 import { formatTime } from '../../format/times';
@@ -11,12 +12,10 @@ import {
 } from '../../records/event';
 import { PAYMENT_CATEGORY_LABELS, type Payment } from '../../records/payment';
 import type { ServiceEntry } from '../../records/serviceEntry';
-import { getDate, getTime, type LocalDateTime } from '../../time/localDateTime';
+import { getDate, getTime } from '../../time/localDateTime';
 import type { Column, TableRow, TableSection } from '../document';
 import type { SummaryInput } from '../entries';
 import { formatBackfillDate } from './backfill';
-
-export const UNANSWERED_LABEL = 'Not entered';
 
 const DATE_COLUMN: Column = { heading: 'Date', width: 126 };
 const BACKFILL_COLUMN: Column = { heading: 'Entered later', width: 104 };
@@ -30,10 +29,6 @@ function appendTotalRow(rows: TableRow[], total = ''): TableRow[] {
   const label = `${formatNumber(rows.length)} ${rows.length === 1 ? 'entry' : 'entries'}`;
   const emptyCells = firstRow.cells.slice(2).map(() => '');
   return [...rows, { cells: [label, ...emptyCells, total], isTotal: true }];
-}
-
-export function isUnanswered(event: EventRecord, now: LocalDateTime): boolean {
-  return event.status === 'scheduled' && event.startsAt <= now;
 }
 
 /** A not-called day is listed only when its note is printed. */

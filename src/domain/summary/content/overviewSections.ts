@@ -1,3 +1,4 @@
+import { isUnanswered, UNANSWERED_LABEL } from '../../events/unanswered';
 import { formatDateWithYear } from '../../format/dates';
 import { formatAmount, formatNumber } from '../../format/numbers';
 import { sumHours } from '../../progress/hours';
@@ -18,7 +19,6 @@ import type { TableSection } from '../document';
 import type { SummaryInput } from '../entries';
 import { CONTENT_WIDTH } from '../layout/metrics';
 import type { CallCalendar } from './callCalendar';
-import { isUnanswered, UNANSWERED_LABEL } from './itemizedSections';
 
 const NOT_SET = 'Not set';
 const COUNTED_STATUSES = [

@@ -71,6 +71,15 @@ describe('buildTimeline', () => {
     });
   });
 
+  test('does not fold a scheduled event away behind cancelled ones', () => {
+    const events = UPCOMING_RECORDS.events.map((event) =>
+      event.id === 'day-17' ? event : { ...event, status: 'cancelled' },
+    );
+    expect(
+      listKeys(buildTimeline({ ...UPCOMING_RECORDS, events }, NOW, false)),
+    ).toContain('day-17');
+  });
+
   test('folds upcoming events beyond the nearest three', () => {
     expect(listKeys(buildTimeline(UPCOMING_RECORDS, NOW, false))).toEqual([
       'upcomingHeader',

@@ -15,7 +15,7 @@ const TWO_EVENTS = [
   buildEvent({ id: 'second', startsAt: '2027-01-14T15:30' }),
 ];
 
-it('has the current values in its top-level fields', () => {
+test('has the current values in its top-level fields', () => {
   expect(buildWidgetSnapshot(buildInput(RECORDS), NOW)).toMatchObject({
     hoursDone: 6.5,
     hoursRequired: 100,
@@ -27,7 +27,7 @@ it('has the current values in its top-level fields', () => {
   });
 });
 
-it.each([
+test.each([
   ['2027-01-12T23:59', 'Tested', 'In 10 days', '9 days left'],
   ['2027-01-13T00:00', 'Not logged', 'In 9 days', '8 days left'],
 ])('rolls over at midnight: %s', (time, label, countdown, caption) => {
@@ -38,7 +38,7 @@ it.each([
   });
 });
 
-it.each([
+test.each([
   ['2027-01-14T08:59', 'daykeep://event/first'],
   ['2027-01-14T09:00', 'daykeep://event/second'],
   ['2027-01-14T15:30', 'daykeep://timeline'],
@@ -46,13 +46,13 @@ it.each([
   expect(getContentAt({ events: TWO_EVENTS }, time)?.deadline.url).toBe(url);
 });
 
-it('skips an event that is not scheduled', () => {
+test('skips an event that is not scheduled', () => {
   const events = [buildEvent({ status: 'cancelled' })];
 
   expect(getContentAt({ events })?.deadline.countdown).toBe('No dates');
 });
 
-it('counts down to an event after the last entry', () => {
+test('counts down to an event after the last entry', () => {
   const events = [buildEvent({ startsAt: '2027-04-22T09:00' })];
 
   expect(getContentAt({ events }, '2027-02-11T12:00')?.deadline).toMatchObject({
@@ -61,7 +61,7 @@ it('counts down to an event after the last entry', () => {
   });
 });
 
-it.each([
+test.each([
   ['2027-01-12T16:59', 'Tue, 5:00 PM'],
   ['2027-01-12T17:00', 'Thu, 9:00 AM'],
 ])('counts a pending test as a deadline: %s shows %s', (time, expected) => {
@@ -70,7 +70,7 @@ it.each([
   expect(getContentAt(input, time)?.deadline.time).toBe(expected);
 });
 
-it.each([
+test.each([
   ['2027-03-13', '2027-03-14', '2027-03-15'],
   ['2027-11-06', '2027-11-07', '2027-11-08'],
 ])('starts entries at wall-clock midnight across DST from %s', (...dates) => {
@@ -81,7 +81,7 @@ it.each([
   );
 });
 
-it('keeps a passed deadline for a zone in which it is still ahead', () => {
+test('keeps a passed deadline for a zone in which it is still ahead', () => {
   const input = buildInput({ events: TWO_EVENTS });
   const snapshot = buildWidgetSnapshot(input, '2027-01-14T09:30');
 
@@ -90,7 +90,7 @@ it('keeps a passed deadline for a zone in which it is still ahead', () => {
   expect(entry?.content?.deadline.time).toBe('Thu, 9:00 AM');
 });
 
-it('has one entry for a deadline at midnight', () => {
+test('has one entry for a deadline at midnight', () => {
   const events = [buildEvent({ startsAt: '2027-01-13T00:00' })];
 
   const { entries } = buildWidgetSnapshot(buildInput({ events }), NOW);
@@ -98,7 +98,7 @@ it('has one entry for a deadline at midnight', () => {
   expect(entries).toHaveLength(32);
 });
 
-it('ends with the open-app notice after 30 days', () => {
+test('ends with the open-app notice after 30 days', () => {
   const { entries } = buildWidgetSnapshot(buildInput(RECORDS), NOW);
 
   expect(entries.at(-1)).toMatchObject({
@@ -108,7 +108,7 @@ it('ends with the open-app notice after 30 days', () => {
   });
 });
 
-it('holds only a paywall notice for a free user', () => {
+test('holds only a paywall notice for a free user', () => {
   const input = buildInput({ ...RECORDS, isPro: false });
 
   expect(buildWidgetSnapshot(input, NOW)).toEqual({
@@ -134,7 +134,7 @@ it('holds only a paywall notice for a free user', () => {
   });
 });
 
-it('has no revealing word in any entry when details are hidden', () => {
+test('has no revealing word in any entry when details are hidden', () => {
   const input = buildInput({
     callsByDate: TESTED_TODAY,
     events: [buildEvent({ location: 'Court 4', title: 'Probation review' })],

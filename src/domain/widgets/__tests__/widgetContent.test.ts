@@ -6,7 +6,7 @@ const WEEKENDS_ONLY = buildProfile({
 });
 
 describe('call', () => {
-  it('links an unlogged call day to the call sheet', () => {
+  test('links an unlogged call day to the call sheet', () => {
     expect(getContentAt({})?.call).toEqual({
       icon: 'phone',
       label: 'Not logged',
@@ -14,13 +14,13 @@ describe('call', () => {
     });
   });
 
-  it('does not ask for a call on a day outside the call weekdays', () => {
+  test('does not ask for a call on a day outside the call weekdays', () => {
     expect(getContentAt({ profile: WEEKENDS_ONLY })?.call.label).toBe(
       'No call today',
     );
   });
 
-  it('shows a call that was logged outside the call weekdays', () => {
+  test('shows a call that was logged outside the call weekdays', () => {
     const callsByDate = { '2027-01-12': buildCall() };
 
     const content = getContentAt({ callsByDate, profile: WEEKENDS_ONLY });
@@ -28,7 +28,7 @@ describe('call', () => {
     expect(content?.call.label).toBe('Logged');
   });
 
-  it.each([
+  test.each([
     ['notCalled', true, 'check', 'Not called'],
     ['tested', true, 'check', 'Tested'],
     ['excused', true, 'minus', 'Excused'],
@@ -46,7 +46,7 @@ describe('call', () => {
     },
   );
 
-  it.each([
+  test.each([
     [true, 'Test due', 'Test due'],
     [false, 'To do', 'Appointment'],
   ])(
@@ -58,7 +58,7 @@ describe('call', () => {
     },
   );
 
-  it('asks for the next call while a test from the day before is pending', () => {
+  test('asks for the next call while a test from the day before is pending', () => {
     const pendingTests = [{ ...PENDING_TEST, dueAt: '2027-01-13T17:00' }];
 
     expect(getContentAt({ pendingTests }, '2027-01-13T06:00')).toMatchObject({
@@ -69,7 +69,7 @@ describe('call', () => {
 });
 
 describe('deadline', () => {
-  it.each([
+  test.each([
     ['2027-01-12T14:00', 'Today', 'Tue, 2:00 PM'],
     ['2027-01-13T00:30', 'Tomorrow', 'Wed, 12:30 AM'],
     ['2027-01-18T09:00', 'In 6 days', 'Mon, 9:00 AM'],
@@ -80,14 +80,14 @@ describe('deadline', () => {
     expect(content?.deadline).toMatchObject({ countdown, time });
   });
 
-  it('follows the 24-hour setting', () => {
+  test('follows the 24-hour setting', () => {
     const input = { events: [buildEvent()], uses24HourClock: true };
 
     expect(getContentAt(input)?.deadline.time).toBe('Jan 22, 14:00');
   });
 });
 
-it.each([
+test.each([
   [6.5, 100, '6.5 / 100', 6],
   [29, 100, '29 / 100', 29],
   [99.75, 100, '99.75 / 100', 99],
@@ -100,7 +100,7 @@ it.each([
   });
 });
 
-it('has no term percentage without both dates', () => {
+test('has no term percentage without both dates', () => {
   expect(getContentAt({})?.term).toMatchObject({
     caption: 'Add your dates',
     percent: null,

@@ -41,7 +41,7 @@ async function changeAccess(services, access) {
   await runAndSettle(() => services.lifecycle.setState('active'));
 }
 
-it('opens the paywall for a free user', async () => {
+test('opens the paywall for a free user', async () => {
   await launchEditor({ entitlement: 'none' });
 
   await pressSwitch();
@@ -49,7 +49,7 @@ it('opens the paywall for a free user', async () => {
   expect(screen.getByRole('button', { name: /Restore/ })).toBeVisible();
 });
 
-it.each([
+test.each([
   ['Add as “Appointment”', { location: null, title: 'Appointment' }],
   [
     'Show title and place',
@@ -73,7 +73,7 @@ it.each([
   ]);
 });
 
-it('requests no permission when the notice is cancelled', async () => {
+test('requests no permission when the notice is cancelled', async () => {
   const services = await launchEditor();
   await pressSwitch();
 
@@ -83,7 +83,7 @@ it('requests no permission when the notice is cancelled', async () => {
   expect(services.deviceCalendar.access).toBe('notAsked');
 });
 
-it('shows the notice only once', async () => {
+test('shows the notice only once', async () => {
   await launchEditor();
   await pressSwitch();
   await pressButton('Add as “Appointment”');
@@ -95,7 +95,7 @@ it('shows the notice only once', async () => {
   expect(getSwitch()).toBeChecked();
 });
 
-it.each([
+test.each([
   ['denied', 'Calendar access is off'],
   ['noCalendar', 'No calendar to add to'],
 ])('stays off with a reason when access is %s', async (access, title) => {
@@ -107,7 +107,7 @@ it.each([
   expect(screen.getByText(title)).toBeVisible();
 });
 
-it('removes an item after the entitlement has expired', async () => {
+test('removes an item after the entitlement has expired', async () => {
   const device = { ...LINKED, entitlement: 'none' };
   const services = await launchEditor(device, 'granted');
   expect(getItems(services)).toHaveLength(1);
@@ -128,19 +128,19 @@ async function editWithoutPermission() {
 }
 
 describe('with permission revoked after linking', () => {
-  it('warns before any edit', async () => {
+  test('warns before any edit', async () => {
     await changeAccess(await launchEditor(LINKED, 'granted'), 'denied');
 
     expect(screen.getByText('Calendar access is off')).toBeVisible();
   });
 
-  it('says that the calendar is out of date after an edit', async () => {
+  test('says that the calendar is out of date after an edit', async () => {
     await editWithoutPermission();
 
     expect(screen.getByText('Your calendar is out of date')).toBeVisible();
   });
 
-  it('updates the item and clears the notice once permission returns', async () => {
+  test('updates the item and clears the notice once permission returns', async () => {
     const services = await editWithoutPermission();
 
     await changeAccess(services, 'granted');

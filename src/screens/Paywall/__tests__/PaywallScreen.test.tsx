@@ -23,7 +23,7 @@ async function launchPaywall({ entitlement = 'none', ...billingFields } = {}) {
 }
 
 describe('plans', () => {
-  it('lists both store prices with the annual plan selected', async () => {
+  test('lists both store prices with the annual plan selected', async () => {
     await launchPaywall();
 
     expect(
@@ -34,7 +34,7 @@ describe('plans', () => {
     ).not.toBeChecked();
   });
 
-  it('states the renewal terms of the trial', async () => {
+  test('states the renewal terms of the trial', async () => {
     await launchPaywall();
 
     expect(
@@ -44,14 +44,14 @@ describe('plans', () => {
     ).toBeOnTheScreen();
   });
 
-  it('omits the trial when the account is not eligible', async () => {
+  test('omits the trial when the account is not eligible', async () => {
     await launchPaywall({ isTrialEligible: false });
 
     expect(screen.getByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
     expect(screen.queryByText(/days free|trial/)).toBeNull();
   });
 
-  it('loads the plans on Try again after the store was unavailable', async () => {
+  test('loads the plans on Try again after the store was unavailable', async () => {
     const { billing } = await launchPaywall({ outcome: 'unavailable' });
     expect(screen.getByText(UNAVAILABLE_TITLE)).toBeOnTheScreen();
     billing.outcome = 'success';
@@ -61,7 +61,7 @@ describe('plans', () => {
     expect(screen.getAllByRole('radio')).toHaveLength(2);
   });
 
-  it('opens the terms of use', async () => {
+  test('opens the terms of use', async () => {
     const { linkOpener } = await launchPaywall();
 
     await pressButton('Terms of use');
@@ -71,7 +71,7 @@ describe('plans', () => {
 });
 
 describe('purchase', () => {
-  it.each([
+  test.each([
     ['annual', /^Annual/, 'Start free trial'],
     ['lifetime', /^Lifetime/, 'Buy lifetime'],
   ])('grants %s and closes the paywall', async (expected, planName, label) => {
@@ -84,7 +84,7 @@ describe('purchase', () => {
     expect(isPaywallOpen()).toBe(false);
   });
 
-  it.each([
+  test.each([
     ['cancelled', 'Purchase cancelled'],
     ['pending', 'Purchase pending'],
     ['unavailable', UNAVAILABLE_TITLE],
@@ -98,7 +98,7 @@ describe('purchase', () => {
     expect(getEntitlement(services)).toBe('none');
   });
 
-  it('does not call the store while offline', async () => {
+  test('does not call the store while offline', async () => {
     const { billing, networkMonitor } = await launchPaywall();
     networkMonitor.setConnected(false);
 
@@ -108,7 +108,7 @@ describe('purchase', () => {
     expect(billing.entitlement).toBe('none');
   });
 
-  it('shows a pending purchase when the paywall reopens', async () => {
+  test('shows a pending purchase when the paywall reopens', async () => {
     const services = await launchPaywall({ outcome: 'pending' });
     await pressButton('Start free trial');
 
@@ -118,7 +118,7 @@ describe('purchase', () => {
     expect(screen.getByText('Purchase pending')).toBeOnTheScreen();
   });
 
-  it('closes the paywall when a pending purchase is approved', async () => {
+  test('closes the paywall when a pending purchase is approved', async () => {
     const services = await launchPaywall({ outcome: 'pending' });
     await pressButton('Start free trial');
 
@@ -128,7 +128,7 @@ describe('purchase', () => {
     expect(isPaywallOpen()).toBe(false);
   });
 
-  it('removes the pending notice after approval', async () => {
+  test('removes the pending notice after approval', async () => {
     const services = await launchPaywall({ outcome: 'pending' });
     await pressButton('Start free trial');
     await runAndSettle(() => services.billing.approvePendingPurchase());
@@ -141,7 +141,7 @@ describe('purchase', () => {
 });
 
 describe('restore', () => {
-  it('grants the plan that the account owns and closes the paywall', async () => {
+  test('grants the plan that the account owns and closes the paywall', async () => {
     const services = await launchPaywall();
     services.billing.entitlement = 'lifetime';
 
@@ -151,7 +151,7 @@ describe('restore', () => {
     expect(isPaywallOpen()).toBe(false);
   });
 
-  it.each([
+  test.each([
     ['none', 'Nothing to restore'],
     ['lifetime', 'Your plan is up to date'],
   ])(
@@ -165,7 +165,7 @@ describe('restore', () => {
     },
   );
 
-  it('keeps the entitlement when the store rejects', async () => {
+  test('keeps the entitlement when the store rejects', async () => {
     const services = await launchPaywall({
       entitlement: 'annual',
       outcome: 'unavailable',
@@ -182,7 +182,7 @@ describe('restore', () => {
 });
 
 describe('with a plan', () => {
-  it('opens the management page for a subscriber', async () => {
+  test('opens the management page for a subscriber', async () => {
     const { linkOpener } = await launchPaywall({ entitlement: 'annual' });
 
     await pressButton('Manage subscription');
@@ -192,7 +192,7 @@ describe('with a plan', () => {
     ]);
   });
 
-  it('offers a subscriber only lifetime, with a renewal warning', async () => {
+  test('offers a subscriber only lifetime, with a renewal warning', async () => {
     await launchPaywall({ entitlement: 'annual' });
 
     expect(screen.getByRole('radio')).toHaveAccessibleName(/^Lifetime/);
@@ -201,7 +201,7 @@ describe('with a plan', () => {
     ).toBeOnTheScreen();
   });
 
-  it('links to the management page after a subscriber buys lifetime', async () => {
+  test('links to the management page after a subscriber buys lifetime', async () => {
     const { linkOpener } = await launchPaywall({ entitlement: 'annual' });
 
     await pressButton('Buy lifetime');
@@ -213,14 +213,14 @@ describe('with a plan', () => {
     ]);
   });
 
-  it('offers no plan to a lifetime owner', async () => {
+  test('offers no plan to a lifetime owner', async () => {
     await launchPaywall({ entitlement: 'lifetime' });
 
     expect(screen.getByText('You have the lifetime plan')).toBeOnTheScreen();
     expect(screen.queryByRole('radio')).toBeNull();
   });
 
-  it('offers both plans once the annual plan expires', async () => {
+  test('offers both plans once the annual plan expires', async () => {
     const { billing } = await launchPaywall({ entitlement: 'annual' });
 
     await runAndSettle(() => billing.reportEntitlement('none'));

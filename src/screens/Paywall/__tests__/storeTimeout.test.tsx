@@ -41,7 +41,7 @@ async function launchPaywallWithSlowCheckout(responseDelayMs) {
 }
 
 describe('the product query', () => {
-  it('times out after 15 s', async () => {
+  test('times out after 15 s', async () => {
     await launchPaywallWithSlowProducts(20_000);
 
     await advanceTime(14_999);
@@ -50,7 +50,7 @@ describe('the product query', () => {
     expect(screen.getByText(UNAVAILABLE_TITLE)).toBeOnTheScreen();
   });
 
-  it('shows products that arrive after the timeout', async () => {
+  test('shows products that arrive after the timeout', async () => {
     await launchPaywallWithSlowProducts(20_000);
     await advanceTime(15_000);
 
@@ -62,7 +62,7 @@ describe('the product query', () => {
 });
 
 describe('purchase', () => {
-  it('does not time out while the purchase sheet is open', async () => {
+  test('does not time out while the purchase sheet is open', async () => {
     await launchPaywallWithSlowCheckout(300_000);
 
     await pressButton('Start free trial');
@@ -71,7 +71,7 @@ describe('purchase', () => {
     expect(screen.getByRole('button', { name: 'Start free trial' })).toBeBusy();
   });
 
-  it('starts once when the button is pressed twice', async () => {
+  test('starts once when the button is pressed twice', async () => {
     const { billing } = await launchPaywallWithSlowCheckout(1000);
     const purchase = jest.spyOn(billing, 'purchase');
 
@@ -81,7 +81,7 @@ describe('purchase', () => {
     expect(purchase).toHaveBeenCalledTimes(1);
   });
 
-  it('grants a purchase that completes after the paywall closed', async () => {
+  test('grants a purchase that completes after the paywall closed', async () => {
     const services = await launchPaywallWithSlowCheckout(300_000);
     await pressButton('Start free trial');
     await pressButton('Close');
@@ -93,7 +93,7 @@ describe('purchase', () => {
 });
 
 describe('restore', () => {
-  it('times out after 15 s', async () => {
+  test('times out after 15 s', async () => {
     await launchPaywallWithSlowCheckout(60_000);
     await pressButton('Restore purchase');
 
@@ -103,7 +103,7 @@ describe('restore', () => {
     expect(screen.getByText(UNAVAILABLE_TITLE)).toBeOnTheScreen();
   });
 
-  it('grants a plan that is restored after the timeout', async () => {
+  test('grants a plan that is restored after the timeout', async () => {
     const services = await launchPaywallWithSlowCheckout(60_000);
     services.billing.entitlement = 'lifetime';
     await pressButton('Restore purchase');
@@ -114,7 +114,7 @@ describe('restore', () => {
     expect(isPaywallOpen()).toBe(false);
   });
 
-  it('does not overwrite the status of a later purchase', async () => {
+  test('does not overwrite the status of a later purchase', async () => {
     await launchPaywallWithSlowCheckout(60_000);
     await pressButton('Restore purchase');
     await advanceTime(15_000);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../../../../test/builders';
+import { buildCall, buildProfile } from '../../../../test/builders';
 import { readStoredRow } from '../../../../test/readStoredRow';
 import {
   chooseOption,
@@ -102,11 +102,29 @@ test('a stored profile reopens and saves unchanged', async () => {
 });
 
 test('a change of call days is stored with its effective date', async () => {
-  const services = await renderApp();
+  const services = await renderApp({ calls: [buildCall()] });
   await openSettingsRow('Profile');
   await pressControl('checkbox', 'Sunday');
   await pressButton('Save');
   expect(readStoredRow(services, 'profile').callWeekdaysChanges).toEqual([
     { effectiveDate: '2027-01-12', weekdays: [1, 2, 3, 4, 5, 6] },
   ]);
+});
+
+test('turning the test line off before any call also covers earlier days', async () => {
+  const services = await renderApp();
+  await openSettingsRow('Profile');
+  await pressControl('switch', 'I call a test line');
+  await pressButton('Save');
+  expect(readStoredRow(services, 'profile').callWeekdaysChanges).toEqual([
+    { effectiveDate: '1970-01-01', weekdays: [] },
+  ]);
+});
+
+test('turning the test line off and on keeps the chosen days', async () => {
+  await openSetup();
+  await pressControl('checkbox', 'Sunday');
+  await pressControl('switch', 'I call a test line');
+  await pressControl('switch', 'I call a test line');
+  expect(screen.getByRole('checkbox', { name: 'Sunday' })).not.toBeChecked();
 });

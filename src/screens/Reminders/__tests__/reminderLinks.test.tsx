@@ -21,7 +21,7 @@ test('pressing a reminder opens its event from a cold start', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Review hearing');
 });
 
-test('pressing a reminder opens its event over the editor of another event', async () => {
+test('pressing a reminder opens its event in place of the editor of another event', async () => {
   const { notifier } = await renderApp({
     events: [
       buildEvent(),

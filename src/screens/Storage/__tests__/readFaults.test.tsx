@@ -24,15 +24,15 @@ async function quarantineFromRecoveryScreen() {
   await pressButton('Set aside and open');
 }
 
-describe('a read that takes 6 seconds', () => {
-  async function launchWithSlowRead() {
-    const services = createServicesWithRecords();
-    services.storage.readDelay = new Promise((resolve) =>
-      setTimeout(resolve, 6000),
-    );
-    await launchApp(services);
-  }
+async function launchWithSlowRead() {
+  const services = createServicesWithRecords();
+  services.storage.readDelay = new Promise((resolve) =>
+    setTimeout(resolve, 6000),
+  );
+  await launchApp(services);
+}
 
+describe('a read that takes 6 seconds', () => {
   test('shows the loading screen meanwhile', async () => {
     await launchWithSlowRead();
     await runAndSettle(() => jest.advanceTimersByTime(5999));
@@ -144,15 +144,15 @@ describe('a row that stays corrupt', () => {
   });
 });
 
-describe('a row whose read keeps rejecting', () => {
-  async function quarantineUnreadableRow() {
-    const services = createServicesWithRecords();
-    services.storage.unreadableKeys.add(EVENTS_KEY);
-    await launchApp(services);
-    await quarantineFromRecoveryScreen();
-    return services;
-  }
+async function quarantineUnreadableRow() {
+  const services = createServicesWithRecords();
+  services.storage.unreadableKeys.add(EVENTS_KEY);
+  await launchApp(services);
+  await quarantineFromRecoveryScreen();
+  return services;
+}
 
+describe('a row whose read keeps rejecting', () => {
   test('keeps its bytes', async () => {
     const { storage } = await quarantineUnreadableRow();
     expect(storage.items.get(EVENTS_KEY)).toContain('Review hearing');

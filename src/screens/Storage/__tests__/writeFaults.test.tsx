@@ -12,14 +12,14 @@ import {
 } from '../../../../test/renderApp';
 import { addPayment, openNewEditor } from '../../../../test/userFlows';
 
-describe('when the disk is full', () => {
-  async function addPaymentOnFullDisk() {
-    const services = await renderApp();
-    services.storage.failsWrites = true;
-    await addPayment('12.50');
-    return services;
-  }
+async function addPaymentOnFullDisk() {
+  const services = await renderApp();
+  services.storage.failsWrites = true;
+  await addPayment('12.50');
+  return services;
+}
 
+describe('when the disk is full', () => {
   test('a notice replaces the Saved toast', async () => {
     await addPaymentOnFullDisk();
     expect(screen.getByText('Not saved yet')).toBeVisible();

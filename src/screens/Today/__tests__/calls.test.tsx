@@ -38,16 +38,16 @@ test('a call at 21:30 in Los Angeles is stored on its local date', async () => {
   expect(Object.keys(readCalls(services))).toEqual(['2027-01-12']);
 });
 
-describe('a sheet opened at 23:59 and saved at 00:01', () => {
-  async function saveAcrossMidnight() {
-    const services = await renderApp({ now: '2027-01-12T23:59' });
-    await pressButton('Log call');
-    await chooseOption('Tested');
-    await runAndSettle(() => services.clock.advance(120_000));
-    await pressButton('Save');
-    return services;
-  }
+async function saveAcrossMidnight() {
+  const services = await renderApp({ now: '2027-01-12T23:59' });
+  await pressButton('Log call');
+  await chooseOption('Tested');
+  await runAndSettle(() => services.clock.advance(120_000));
+  await pressButton('Save');
+  return services;
+}
 
+describe('a sheet opened at 23:59 and saved at 00:01', () => {
   test('writes the date on which it opened', async () => {
     expect(Object.keys(readCalls(await saveAcrossMidnight()))).toEqual([
       '2027-01-12',

@@ -48,6 +48,14 @@ test('Did you go? answers the most recent past event first', async () => {
   ]);
 });
 
+test('a double tap answers only one event', async () => {
+  const olderEvent = buildEvent({ id: 'older', startsAt: '2027-01-04T09:00' });
+  const services = await renderApp({ events: [olderEvent, pastHearing] });
+  await pressButton('Missed');
+  await pressButton('Missed');
+  expect(readEvents(services)[0].status).toBe('scheduled');
+});
+
 test('a report deadline offers Submitted in place of Attended', async () => {
   const services = await renderApp({
     events: [{ ...pastHearing, kind: 'reportDeadline' }],

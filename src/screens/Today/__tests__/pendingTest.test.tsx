@@ -123,3 +123,11 @@ test('cancelling removes the pending test without an outcome', async () => {
     pendingTests: [],
   });
 });
+
+test('a test taken by its due date is not recorded as a backfill', async () => {
+  const services = await renderApp({ pendingTests: [CALLED_YESTERDAY] });
+  await pressButton('I tested');
+  expect(readStoredRow(services, 'calls').byDate['2027-01-11'].createdAt).toBe(
+    '2027-01-11T20:00',
+  );
+});

@@ -28,7 +28,7 @@ async function openWidgets(device: TestDevice = {}) {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('previews the widgets with the current records', async () => {
+test('previews the widgets with the current records', async () => {
   await openWidgets({
     events: [buildEvent({ startsAt: '2027-01-14T09:00' })],
     profile: {
@@ -45,7 +45,7 @@ it('previews the widgets with the current records', async () => {
   expect(screen.getAllByText('6.5 / 100')).toHaveLength(2);
 });
 
-it('previews the empty states without records', async () => {
+test('previews the empty states without records', async () => {
   await openWidgets();
 
   expect(screen.getAllByText('No dates')).toHaveLength(3);
@@ -53,7 +53,7 @@ it('previews the empty states without records', async () => {
   expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen();
 });
 
-it('shows and publishes the title when Show details is turned on', async () => {
+test('shows and publishes the title when Show details is turned on', async () => {
   const { widgetStore } = await openWidgets({ events: [buildEvent()] });
 
   await pressControl('switch', 'Show details');
@@ -62,7 +62,7 @@ it('shows and publishes the title when Show details is turned on', async () => {
   expect(widgetStore.snapshot?.nextDeadlineTitle).toBe('Review hearing');
 });
 
-it.each([
+test.each([
   ['ios', /then Add Widget/],
   ['android', /Tap Widgets and find Daykeep/],
 ] as const)('gives the steps for %s', async (platform, expected) => {
@@ -75,7 +75,7 @@ it.each([
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
-it('shows the locked state when Pro expires on the page', async () => {
+test('shows the locked state when Pro expires on the page', async () => {
   const { store } = getRuntime(await openWidgets());
 
   await runAndSettle(() =>

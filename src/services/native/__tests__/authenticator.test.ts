@@ -9,7 +9,7 @@ const authenticator = jest
 
 afterEach(() => jest.resetAllMocks());
 
-it('allows the device passcode in the prompt', async () => {
+test('allows the device passcode in the prompt', async () => {
   bridge.simplePrompt.mockResolvedValue({ success: true });
 
   expect(await authenticator.authenticate('Unlock Daykeep')).toBe('success');
@@ -21,13 +21,13 @@ it('allows the device passcode in the prompt', async () => {
   );
 });
 
-it('maps an unsuccessful prompt to cancelled', async () => {
+test('maps an unsuccessful prompt to cancelled', async () => {
   bridge.simplePrompt.mockResolvedValue({ success: false });
 
   expect(await authenticator.authenticate('Unlock')).toBe('cancelled');
 });
 
-it.each([
+test.each([
   ['Error Domain=com.apple.LocalAuthentication Code=-8 "…"', 'lockedOut'],
   ['Error Domain=com.apple.LocalAuthentication Code=-4 "…"', 'cancelled'],
   ['Error Domain=com.apple.LocalAuthentication Code=-1 "…"', 'failed'],
@@ -40,7 +40,7 @@ it.each([
   expect(await authenticator.authenticate('Unlock')).toBe(expected);
 });
 
-it.each([true, false])(
+test.each([true, false])(
   'reports passcode availability %s without requiring biometrics',
   async (available) => {
     bridge.isSensorAvailable.mockResolvedValue({ available });

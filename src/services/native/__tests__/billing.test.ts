@@ -33,7 +33,7 @@ afterEach(() => {
 });
 
 describe('getProducts', () => {
-  it('returns both products with the store prices', async () => {
+  test('returns both products with the store prices', async () => {
     setAnnualOffers([BASE_OFFER]);
 
     expect(await billing.getProducts()).toEqual([
@@ -42,7 +42,7 @@ describe('getProducts', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['P3D', 3],
     ['P1W', 7],
     ['P1W3D', 10],
@@ -55,7 +55,7 @@ describe('getProducts', () => {
     expect(annual.trialDays).toBe(trialDays);
   });
 
-  it('rejects when the store has no offer for a product', async () => {
+  test('rejects when the store has no offer for a product', async () => {
     setAnnualOffers([]);
 
     await expect(billing.getProducts()).rejects.toThrow(
@@ -65,7 +65,7 @@ describe('getProducts', () => {
 });
 
 describe('purchase', () => {
-  it.each([
+  test.each([
     ['annual', [BASE_OFFER, TRIAL_OFFER], 'daykeep.pro.annual', 'trial'],
     ['annual', [BASE_OFFER], 'daykeep.pro.annual', 'base'],
     ['lifetime', [], 'daykeep.pro.lifetime', null],
@@ -80,7 +80,7 @@ describe('purchase', () => {
     },
   );
 
-  it('returns a pending result unchanged', async () => {
+  test('returns a pending result unchanged', async () => {
     setAnnualOffers([BASE_OFFER]);
     nativeModule.purchase.mockResolvedValue('pending');
 
@@ -89,7 +89,7 @@ describe('purchase', () => {
 });
 
 describe('getEntitlement', () => {
-  it.each([
+  test.each([
     [[], 'none'],
     [['daykeep.unknown'], 'none'],
     [['daykeep.pro.annual'], 'annual'],
@@ -100,13 +100,13 @@ describe('getEntitlement', () => {
     expect(await billing.getEntitlement()).toBe(entitlement);
   });
 
-  it('rejects instead of returning none when the query fails', async () => {
+  test('rejects instead of returning none when the query fails', async () => {
     nativeModule.getOwnedProductIds.mockRejectedValue(new Error('offline'));
 
     await expect(billing.getEntitlement()).rejects.toThrow('offline');
   });
 
-  it('does not sync, which can prompt for a sign-in', async () => {
+  test('does not sync, which can prompt for a sign-in', async () => {
     nativeModule.getOwnedProductIds.mockResolvedValue([]);
 
     await billing.getEntitlement();
@@ -116,7 +116,7 @@ describe('getEntitlement', () => {
 });
 
 describe('restore', () => {
-  it('reads the entitlement after the sync completes', async () => {
+  test('reads the entitlement after the sync completes', async () => {
     nativeModule.getOwnedProductIds.mockResolvedValue([]);
     nativeModule.syncPurchases.mockImplementation(async () => {
       await Promise.resolve();
@@ -126,7 +126,7 @@ describe('restore', () => {
     expect(await billing.restore()).toBe('annual');
   });
 
-  it('rejects when the sync fails', async () => {
+  test('rejects when the sync fails', async () => {
     nativeModule.syncPurchases.mockRejectedValue(new Error('offline'));
 
     await expect(billing.restore()).rejects.toThrow('offline');
@@ -134,7 +134,7 @@ describe('restore', () => {
 });
 
 describe('subscribe', () => {
-  it('forwards store changes until the listener is removed', () => {
+  test('forwards store changes until the listener is removed', () => {
     const handlers = new Set();
     nativeModule.onPurchasesChanged.mockImplementation((handler) => {
       handlers.add(handler);
@@ -152,7 +152,7 @@ describe('subscribe', () => {
 });
 
 describe('getManagementUrl', () => {
-  it.each([
+  test.each([
     ['ios', 'https://apps.apple.com/account/subscriptions'],
     [
       'android',
@@ -166,7 +166,7 @@ describe('getManagementUrl', () => {
 });
 
 describe('getTermsUrl', () => {
-  it.each([
+  test.each([
     [
       'ios',
       'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/',
@@ -188,7 +188,7 @@ describe('the purchase timeout', () => {
     jest.useRealTimers();
   });
 
-  it('rejects without opening the sheet when the offer query exceeds 15 s', async () => {
+  test('rejects without opening the sheet when the offer query exceeds 15 s', async () => {
     nativeModule.getOffers.mockImplementation(
       resolveAfter(15_001, [BASE_OFFER]),
     );
@@ -200,7 +200,7 @@ describe('the purchase timeout', () => {
     expect(nativeModule.purchase).not.toHaveBeenCalled();
   });
 
-  it('excludes the time in the purchase sheet', async () => {
+  test('excludes the time in the purchase sheet', async () => {
     setAnnualOffers([BASE_OFFER]);
     nativeModule.purchase.mockImplementation(
       resolveAfter(300_000, 'purchased'),

@@ -33,7 +33,7 @@ afterEach(() => {
   jest.resetAllMocks();
 });
 
-it.each([
+test.each([
   ['authorized', [PERSONAL], 'granted'],
   ['authorized', [HOLIDAYS], 'noCalendar'],
   ['denied', [], 'denied'],
@@ -46,7 +46,7 @@ it.each([
   expect(await calendar.getAccess()).toBe(expected);
 });
 
-it.each([
+test.each([
   ['ios', { url: 'daykeep://event/event-1' }],
   ['android', { description: 'daykeep://event/event-1' }],
 ])('creates an %s item in the writable primary calendar', async (os, link) => {
@@ -66,13 +66,13 @@ it.each([
   });
 });
 
-it('rejects a new item when no calendar is writable', async () => {
+test('rejects a new item when no calendar is writable', async () => {
   library.findCalendars.mockResolvedValue([HOLIDAYS]);
 
   await expect(calendar.createItem(FIELDS)).rejects.toThrow('No writable');
 });
 
-it('clears the previous location in an update', async () => {
+test('clears the previous location in an update', async () => {
   await calendar.updateItem('41', FIELDS);
 
   expect(library.saveEvent).toHaveBeenCalledWith(
@@ -81,7 +81,7 @@ it('clears the previous location in an update', async () => {
   );
 });
 
-it.each(['8A1F-77C2', '99999999999'])(
+test.each(['8A1F-77C2', '99999999999'])(
   'does not pass the id %s to Android',
   async (id) => {
     jest.replaceProperty(Platform, 'OS', 'android');
@@ -91,7 +91,7 @@ it.each(['8A1F-77C2', '99999999999'])(
   },
 );
 
-it.each([
+test.each([
   ['Bring ID\ndaykeep://event/event-1', 'event-1'],
   ['Dentist', null],
   [null, null],
@@ -106,7 +106,7 @@ it.each([
   ]);
 });
 
-it('rejects when the library removes nothing', async () => {
+test('rejects when the library removes nothing', async () => {
   library.removeEvent.mockResolvedValue(false);
 
   await expect(calendar.removeItem('41')).rejects.toThrow('id 41');

@@ -49,7 +49,7 @@ afterEach(() => {
 });
 
 describe('the reachability request', () => {
-  it('is sent by netinfo without the adapter', async () => {
+  test('is sent by netinfo without the adapter', async () => {
     const { NetInfo } = importModules(true);
 
     await NetInfo.fetch();
@@ -57,7 +57,7 @@ describe('the reachability request', () => {
     expect(fetchMock).toHaveBeenCalled();
   });
 
-  it('is not sent on import, first use, reconnect or a timer', async () => {
+  test('is not sent on import, first use, reconnect or a timer', async () => {
     const { createMonitor, emitState } = importModules(true);
     await flushPromises();
     const monitor = createMonitor();
@@ -73,7 +73,7 @@ describe('the reachability request', () => {
 });
 
 describe('isOnline', () => {
-  it.each([
+  test.each([
     [true, true],
     [false, false],
     [null, false],
@@ -83,7 +83,7 @@ describe('isOnline', () => {
     expect(await monitor.isOnline()).toBe(expected);
   });
 
-  it('reads a change for which no event was emitted', async () => {
+  test('reads a change for which no event was emitted', async () => {
     const { createMonitor, getCurrentState } = importModules(false);
     const monitor = createMonitor();
     await monitor.isOnline();
@@ -95,7 +95,7 @@ describe('isOnline', () => {
 });
 
 describe('subscribeToReconnect', () => {
-  it.each([
+  test.each([
     [true, [true, true], 0],
     [true, [false], 0],
     [true, [false, true, true], 1],

@@ -21,11 +21,11 @@ const storage = createNativeSecureStorage();
 
 afterEach(() => mockItemsByService.clear());
 
-it('returns null for a key without an item', async () => {
+test('returns null for a key without an item', async () => {
   expect(await storage.getItem('appLockOn')).toBeNull();
 });
 
-it('removes one key and keeps the other', async () => {
+test('removes one key and keeps the other', async () => {
   await storage.setItem('appLockOn', 'true');
   await storage.setItem('proEntitlement', 'lifetime');
 
@@ -35,7 +35,7 @@ it('removes one key and keeps the other', async () => {
   expect(await storage.getItem('proEntitlement')).toBe('lifetime');
 });
 
-it('stores an item that is readable while the device is locked', async () => {
+test('stores an item that is readable while the device is locked', async () => {
   await storage.setItem('appLockOn', 'true');
 
   expect(setGenericPassword).toHaveBeenLastCalledWith('appLockOn', 'true', {
@@ -44,7 +44,7 @@ it('stores an item that is readable while the device is locked', async () => {
   });
 });
 
-it('rejects when an item cannot be decrypted', async () => {
+test('rejects when an item cannot be decrypted', async () => {
   getGenericPassword.mockRejectedValueOnce(new Error('E_CRYPTO_FAILED'));
 
   await expect(storage.getItem('appLockOn')).rejects.toThrow('E_CRYPTO_FAILED');

@@ -40,7 +40,7 @@ function createExpiredServices(device = {}) {
 }
 
 describe('recheck', () => {
-  it('writes the store response to the settings and the keychain on launch', async () => {
+  test('writes the store response to the settings and the keychain on launch', async () => {
     const services = createTestServices();
     services.billing.entitlement = 'annual';
 
@@ -53,7 +53,7 @@ describe('recheck', () => {
     expect(getKeychainItem(services)).toBe('annual');
   });
 
-  it('lowers both caches after an expiry', async () => {
+  test('lowers both caches after an expiry', async () => {
     const services = createExpiredServices();
     services.secureStorage.items.set('proEntitlement', 'annual');
 
@@ -63,7 +63,7 @@ describe('recheck', () => {
     expect(getKeychainItem(services)).toBe('none');
   });
 
-  it('keeps the records after an expiry', async () => {
+  test('keeps the records after an expiry', async () => {
     const events = [buildEvent()];
     const services = createExpiredServices({ events });
 
@@ -73,7 +73,7 @@ describe('recheck', () => {
     expect(readStoredRow(services, 'events').items).toEqual(events);
   });
 
-  it('keeps the cached entitlement while offline', async () => {
+  test('keeps the cached entitlement while offline', async () => {
     const services = createExpiredServices();
     services.networkMonitor.setConnected(false);
 
@@ -82,7 +82,7 @@ describe('recheck', () => {
     expect(getEntitlement(services)).toBe('annual');
   });
 
-  it('keeps the cached entitlement when the query rejects', async () => {
+  test('keeps the cached entitlement when the query rejects', async () => {
     const services = createExpiredServices();
     services.billing.outcome = 'unavailable';
 
@@ -94,7 +94,7 @@ describe('recheck', () => {
     });
   });
 
-  it('runs on reconnect', async () => {
+  test('runs on reconnect', async () => {
     const services = createExpiredServices();
     services.networkMonitor.setConnected(false);
     await launchRuntime(services);
@@ -105,7 +105,7 @@ describe('recheck', () => {
     expect(getEntitlement(services)).toBe('none');
   });
 
-  it('runs on a return to the foreground', async () => {
+  test('runs on a return to the foreground', async () => {
     const services = createTestServices();
     await launchRuntime(services);
     services.billing.entitlement = 'lifetime';
@@ -117,7 +117,7 @@ describe('recheck', () => {
     expect(getEntitlement(services)).toBe('lifetime');
   });
 
-  it('runs when the store reports a change', async () => {
+  test('runs when the store reports a change', async () => {
     const services = createTestServices({ entitlement: 'lifetime' });
     await launchRuntime(services);
 
@@ -127,7 +127,7 @@ describe('recheck', () => {
     expect(getEntitlement(services)).toBe('none');
   });
 
-  it('applies a response that takes 60 s', async () => {
+  test('applies a response that takes 60 s', async () => {
     const services = createTestServices();
     services.billing.entitlement = 'lifetime';
     services.billing.responseDelayMs = 60_000;
@@ -138,7 +138,7 @@ describe('recheck', () => {
     expect(getEntitlement(services)).toBe('lifetime');
   });
 
-  it('does not block synchronize while the store is slow', async () => {
+  test('does not block synchronize while the store is slow', async () => {
     const services = createTestServices();
     services.billing.responseDelayMs = 60_000;
     const onSynchronized = jest.fn();
@@ -149,7 +149,7 @@ describe('recheck', () => {
     expect(onSynchronized).toHaveBeenCalled();
   });
 
-  it.each([
+  test.each([
     [
       'a purchase',
       (services) =>
@@ -173,7 +173,7 @@ describe('recheck', () => {
 });
 
 describe('caches', () => {
-  it.each([
+  test.each([
     ['none', 'lifetime', 'lifetime'],
     ['annual', 'lifetime', 'lifetime'],
     ['lifetime', 'annual', 'lifetime'],
@@ -192,7 +192,7 @@ describe('caches', () => {
     },
   );
 
-  it('rechecks when the keychain read rejects', async () => {
+  test('rechecks when the keychain read rejects', async () => {
     const services = createTestServices();
     services.secureStorage.failsReads = true;
     services.billing.entitlement = 'annual';
@@ -202,7 +202,7 @@ describe('caches', () => {
     expect(getEntitlement(services)).toBe('annual');
   });
 
-  it.each(['secureStorage', 'storage'])(
+  test.each(['secureStorage', 'storage'])(
     'keeps a purchase across an offline restart when %s rejects the write',
     async (storageName) => {
       const services = createTestServices();
@@ -218,7 +218,7 @@ describe('caches', () => {
     },
   );
 
-  it('keeps a purchase in both caches after Delete all data', async () => {
+  test('keeps a purchase in both caches after Delete all data', async () => {
     const services = createTestServices();
     const store = await launchRuntime(services);
     await store.dispatch(purchaseProduct('lifetime'));

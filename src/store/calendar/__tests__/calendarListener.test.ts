@@ -49,34 +49,34 @@ beforeEach(async () => {
   await synchronize();
 });
 
-it('stores the id of the created item', () => {
+test('stores the id of the created item', () => {
   expect(getStartDates()).toEqual([START]);
   expect(getLinks()).toMatchObject([
     { calendarEventId: '1', eventId: 'event-1' },
   ]);
 });
 
-it('moves the item with its event', async () => {
+test('moves the item with its event', async () => {
   await saveEvent(MOVED_EVENT);
 
   expect(getStartDates()).toEqual([MOVED_START]);
 });
 
-it('keeps the wall-clock time after a zone change', async () => {
+test('keeps the wall-clock time after a zone change', async () => {
   services.clock.setTimeZone('America/New_York');
   await synchronize();
 
   expect(getStartDates()).toEqual(['2027-01-22T19:00:00.000Z']);
 });
 
-it('removes the item and the link of a deleted event', async () => {
+test('removes the item and the link of a deleted event', async () => {
   await dispatchAndSynchronize(saveChanges(deleteEvents(['event-1'])));
 
   expect(getStartDates()).toEqual([]);
   expect(getLinks()).toEqual([]);
 });
 
-it('clears the link and the flag of an item removed outside', async () => {
+test('clears the link and the flag of an item removed outside', async () => {
   calendar.items.clear();
   await returnToForeground();
 
@@ -85,21 +85,21 @@ it('clears the link and the flag of an item removed outside', async () => {
   expect(getStartDates()).toEqual([]);
 });
 
-it('restores the date of an item moved outside', async () => {
+test('restores the date of an item moved outside', async () => {
   calendar.items.get('1').startInstant = 0;
   await returnToForeground();
 
   expect(getStartDates()).toEqual([START]);
 });
 
-it('updates an item whose event id was erased outside', async () => {
+test('updates an item whose event id was erased outside', async () => {
   calendar.items.get('1').eventId = null;
   await saveEvent(MOVED_EVENT);
 
   expect(getStartDates()).toEqual([MOVED_START]);
 });
 
-it('links the existing item when the links row was lost', async () => {
+test('links the existing item when the links row was lost', async () => {
   getRuntime(services).stop();
   seedRows(services, { calendarLinks: { items: [] } });
   await synchronize();
@@ -114,14 +114,14 @@ describe('after a restore gave the stored id to an unrelated item', () => {
     calendar.items.set('1', UNRELATED_ITEM);
   });
 
-  it('links the item under its new id', async () => {
+  test('links the item under its new id', async () => {
     await returnToForeground();
 
     expect(getLinks()).toMatchObject([{ calendarEventId: '90' }]);
     expect(calendar.items.get('1')).toBe(UNRELATED_ITEM);
   });
 
-  it('removes only the item of the deleted event', async () => {
+  test('removes only the item of the deleted event', async () => {
     await dispatchAndSynchronize(saveChanges(deleteEvents(['event-1'])));
 
     expect([...calendar.items.values()]).toEqual([UNRELATED_ITEM]);
@@ -134,12 +134,12 @@ describe('when calendar calls reject', () => {
     await saveEvent(MOVED_EVENT);
   });
 
-  it('keeps the link and reports the stale item', () => {
+  test('keeps the link and reports the stale item', () => {
     expect(getLinks()).toHaveLength(1);
     expect(getStatus().isOutOfDate).toBe(true);
   });
 
-  it('retries on the next clock tick', async () => {
+  test('retries on the next clock tick', async () => {
     calendar.failsCalls = false;
     services.clock.advance(60_000);
     await synchronize();
@@ -150,7 +150,7 @@ describe('when calendar calls reject', () => {
 });
 
 describe('Delete all data', () => {
-  it.each([
+  test.each([
     [true, []],
     [false, [START]],
   ])(
@@ -163,7 +163,7 @@ describe('Delete all data', () => {
     },
   );
 
-  it('erases the title of a link that waits for permission', async () => {
+  test('erases the title of a link that waits for permission', async () => {
     calendar.access = 'denied';
     await dispatchAndSynchronize(deleteAllData({ removeCalendarItems: true }));
 

@@ -20,13 +20,13 @@ async function startProRuntime() {
   return { ...services, ...runtime };
 }
 
-it('publishes the stored records on launch', async () => {
+test('publishes the stored records on launch', async () => {
   const { widgetStore } = await startProRuntime();
 
   expect(widgetStore.snapshot?.nextDeadlineTitle).toBe('Review hearing');
 });
 
-it('publishes a logged call', async () => {
+test('publishes a logged call', async () => {
   const { store, synchronize, widgetStore } = await startProRuntime();
 
   await store.dispatch(saveChanges(saveCall(buildCall())));
@@ -35,7 +35,7 @@ it('publishes a logged call', async () => {
   expect(widgetStore.snapshot?.todayOutcome).toBe('notCalled');
 });
 
-it.each([
+test.each([
   [60, '2027-01-12T06:42'],
   [1440, '2027-01-13T06:42'],
 ])('after %s minutes was last published at %s', async (minutes, updatedAt) => {
@@ -47,7 +47,7 @@ it.each([
   expect(widgetStore.snapshot?.updatedAt).toBe(updatedAt);
 });
 
-it('has an entry for the previous date after a westward zone change', async () => {
+test('has an entry for the previous date after a westward zone change', async () => {
   const { clock, synchronize, widgetStore } = await startProRuntime();
   clock.setLocalTime('2027-01-13T00:30');
   await synchronize();
@@ -63,7 +63,7 @@ it('has an entry for the previous date after a westward zone change', async () =
   });
 });
 
-it('retries a rejected publish on the next clock tick', async () => {
+test('retries a rejected publish on the next clock tick', async () => {
   const { clock, store, synchronize, widgetStore } = await startProRuntime();
   jest.spyOn(widgetStore, 'publish').mockRejectedValueOnce(new Error('ENOSPC'));
   await store.dispatch(saveChanges(saveCall(buildCall())));
@@ -78,7 +78,7 @@ it('retries a rejected publish on the next clock tick', async () => {
   });
 });
 
-it('replaces the records with the locked notice when Pro expires', async () => {
+test('replaces the records with the locked notice when Pro expires', async () => {
   const { store, synchronize, widgetStore } = await startProRuntime();
 
   await store.dispatch(saveChanges(updateSettings({ proEntitlement: 'none' })));
@@ -90,7 +90,7 @@ it('replaces the records with the locked notice when Pro expires', async () => {
   });
 });
 
-it('clears the records on Delete all data', async () => {
+test('clears the records on Delete all data', async () => {
   const { store, synchronize, widgetStore } = await startProRuntime();
 
   await store.dispatch(deleteAllData({ removeCalendarItems: false }));
@@ -104,7 +104,7 @@ it('clears the records on Delete all data', async () => {
   });
 });
 
-it('publishes nothing when the records cannot be read', async () => {
+test('publishes nothing when the records cannot be read', async () => {
   const services = createTestServices({ entitlement: 'lifetime' });
   jest.spyOn(services.storage, 'getItem').mockRejectedValue(new Error('EIO'));
 

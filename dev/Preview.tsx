@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { App } from '@/App';
 import { registerNotificationHandler } from '@/store/reminders/notificationHandler';
@@ -7,8 +8,11 @@ import { getRuntime } from '@/store/runtime';
 import type { FakeServices } from './createFakeServices';
 import { ControlPanel } from './panel/ControlPanel';
 
-/** In a narrow window the style sheet hides the frame and the panel. */
+/** From this width, index.html draws the phone frame. */
+const WIDE_WINDOW_WIDTH = 860;
+
 export function Preview({ services }: { services: FakeServices }): ReactNode {
+  const { width } = useWindowDimensions();
   const [launchCount, setLaunchCount] = useState(0);
 
   useEffect(() => {
@@ -24,7 +28,7 @@ export function Preview({ services }: { services: FakeServices }): ReactNode {
       <main className="phone">
         <App key={launchCount} services={services} />
       </main>
-      <ControlPanel services={services} />
+      {width >= WIDE_WINDOW_WIDTH && <ControlPanel services={services} />}
     </>
   );
 }

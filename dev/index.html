@@ -39,9 +39,6 @@
         display: flex !important;
         visibility: hidden;
       }
-      .panel {
-        display: none;
-      }
       @media (min-width: 860px) {
         #root {
           align-items: center;
@@ -59,7 +56,6 @@
           width: 390px;
         }
         .panel {
-          display: block;
           font: 13px/20px Montserrat-Medium;
           max-height: calc(100% - 32px);
           overflow-y: auto;

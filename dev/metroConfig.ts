@@ -24,5 +24,6 @@ export function createPreviewConfig(
     transformer: {
       assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
     },
+    watchFolders: [PROJECT_ROOT],
   });
 }

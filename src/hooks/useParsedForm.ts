@@ -43,7 +43,11 @@ export function useParsedForm<Values extends FieldValues, Parsed>(
   const form = useForm<Values>({
     defaultValues: initialValues as DefaultValues<Values>,
   });
-  const values = useWatch({ control: form.control }) as Values;
+  // With `compute`, equal values keep their identity and render no field again.
+  const values = useWatch({
+    compute: (current: Values) => current,
+    control: form.control,
+  });
   const inputsRef = useRef(new Map<keyof Values, TextInput | null>());
   const parsedForm = parseForm(parsers, values);
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/assets/theme/colors';
 import {
@@ -28,10 +28,19 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
-        TYPOGRAPHY[variant],
-        { color: colors[color], flexShrink: 1, textAlign: align },
+        styles.text,
+        variantStyles[variant],
+        align && styles[align],
+        { color: colors[color] },
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  text: { flexShrink: 1 },
+});
+const variantStyles = StyleSheet.create(TYPOGRAPHY);

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
 import type { ColorName } from '@/assets/theme/colors';
 import { RADII, SPACING } from '@/assets/theme/layout';
@@ -19,18 +19,20 @@ export function Card({ borderColor, style, ...viewProps }: Props): ReactNode {
       {...viewProps}
       gap="md"
       style={[
+        styles.card,
         {
           backgroundColor: theme.colors.surface,
           borderColor: borderColor
             ? theme.colors[borderColor]
             : theme.cardBorderColor,
-          borderRadius: RADII.card,
-          borderWidth: 1,
           boxShadow: theme.cardShadow,
-          padding: SPACING.lg,
         },
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADII.card, borderWidth: 1, padding: SPACING.lg },
+});

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADII } from '@/assets/theme/layout';
 import { useTheme } from '@/context/ThemeContext';
@@ -15,16 +15,22 @@ export function IconBadge({ color, icon, round, size = 40 }: Props): ReactNode {
   const { tints } = useTheme();
   return (
     <View
-      style={{
-        alignItems: 'center',
-        backgroundColor: tints[color],
-        borderRadius: round ? RADII.full : RADII.control,
-        height: size,
-        justifyContent: 'center',
-        width: size,
-      }}
+      style={[
+        styles.badge,
+        round && styles.round,
+        { backgroundColor: tints[color], height: size, width: size },
+      ]}
     >
       <Icon color={color} icon={icon} size={size / 2} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: {
+    alignItems: 'center',
+    borderRadius: RADII.control,
+    justifyContent: 'center',
+  },
+  round: { borderRadius: RADII.full },
+});

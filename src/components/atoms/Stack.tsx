@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SPACING } from '@/assets/theme/layout';
 
@@ -26,7 +26,7 @@ export function Stack({
   return (
     <View
       {...viewProps}
-      style={[{ gap: gap && SPACING[gap] }, grow && { flex: 1 }, style]}
+      style={[gap && gapStyles[gap], grow && styles.grow, style]}
     />
   );
 }
@@ -45,11 +45,28 @@ export function Row({
       {...stackProps}
       gap={gap}
       style={[
-        { alignItems: align, flexDirection: 'row' },
-        spread && { justifyContent: 'space-between' },
-        wrap && { flexWrap: 'wrap' },
+        styles.row,
+        styles[align],
+        spread && styles.spread,
+        wrap && styles.wrap,
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  center: { alignItems: 'center' },
+  'flex-start': { alignItems: 'flex-start' },
+  grow: { flex: 1 },
+  row: { flexDirection: 'row' },
+  spread: { justifyContent: 'space-between' },
+  stretch: { alignItems: 'stretch' },
+  wrap: { flexWrap: 'wrap' },
+});
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(SPACING).map(([name, gap]) => [name, { gap }]),
+  ),
+);

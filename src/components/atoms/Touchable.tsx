@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import {
   Pressable,
+  StyleSheet,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -33,11 +34,17 @@ export function Touchable({
       onPress={() => onPress()}
       role={role}
       style={({ pressed }) => [
-        { minHeight: MIN_TOUCH_SIZE },
+        styles.target,
         style,
-        pressed && { opacity: 0.65 },
-        disabled && { opacity: 0.45 },
+        pressed && styles.pressed,
+        disabled && styles.disabled,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  disabled: { opacity: 0.45 },
+  pressed: { opacity: 0.65 },
+  target: { minHeight: MIN_TOUCH_SIZE },
+});

@@ -1,22 +1,21 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { useTheme } from '@/context/ThemeContext';
-
-import { Appear } from '../atoms/Appear';
 import { useAndroidBack } from '../atoms/useAndroidBack';
 
-/** Dims the screen behind an overlay. A tap on it, or Back, dismisses. */
-export function Scrim({ onDismiss }: { onDismiss: () => unknown }): ReactNode {
-  const { scrimColor } = useTheme();
+/** The area around a sheet or dialog. A tap on it, or Back, dismisses. */
+export function DismissArea({
+  onDismiss,
+}: {
+  onDismiss: () => unknown;
+}): ReactNode {
   useAndroidBack(onDismiss);
   return (
-    <Appear aria-hidden motion="fade" style={StyleSheet.absoluteFill}>
-      <Pressable
-        onPress={() => onDismiss()}
-        style={{ backgroundColor: scrimColor, flex: 1 }}
-        tabIndex={-1}
-      />
-    </Appear>
+    <Pressable
+      aria-hidden
+      onPress={() => onDismiss()}
+      style={StyleSheet.absoluteFill}
+      tabIndex={-1}
+    />
   );
 }

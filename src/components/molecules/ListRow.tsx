@@ -17,7 +17,7 @@ interface Props extends RowContentProps {
 export function ListRow({
   accessory,
   accessoryLabel,
-  control = !accessory && <Icon icon={ChevronRight} size={18} />,
+  control,
   isExpanded,
   onPress,
   ...content
@@ -25,9 +25,14 @@ export function ListRow({
   const label = [content.title, content.caption, accessoryLabel]
     .filter(Boolean)
     .join(', ');
+  const chevron = !accessory && <Icon icon={ChevronRight} size={18} />;
   return (
     <Touchable aria-expanded={isExpanded} label={label} onPress={onPress}>
-      <RowContent {...content} accessory={accessory} control={control} />
+      <RowContent
+        {...content}
+        accessory={accessory}
+        control={control === undefined ? chevron : control}
+      />
     </Touchable>
   );
 }

@@ -14,7 +14,7 @@ import type { Glyph } from '../atoms/Icon';
 import { IconBadge } from '../atoms/IconBadge';
 import { Stack } from '../atoms/Stack';
 import { useAnnouncement } from '../atoms/useAnnouncement';
-import { Scrim } from '../molecules/Scrim';
+import { DismissArea } from '../molecules/DismissArea';
 
 interface DialogOptions<Value> {
   actions: readonly { label: string; value: Value; variant?: ButtonVariant }[];
@@ -43,7 +43,7 @@ function Dialog<Value>({
   useAnnouncement(title);
   return (
     <View style={styles.container}>
-      <Scrim onDismiss={cancel} />
+      <DismissArea onDismiss={cancel} />
       <Appear
         aria-label={title}
         aria-modal

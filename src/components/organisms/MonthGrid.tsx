@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 
@@ -70,6 +70,8 @@ export function MonthGrid({
   renderDay,
 }: Props): ReactNode {
   const firstDate = `${month}-01`;
+  // The title paints first, and the days follow.
+  const shownFirstDate = useDeferredValue(firstDate);
   const moveMonth = (monthCount: number): void =>
     onMonthChange(getMonth(addMonths(firstDate, monthCount)));
   return (
@@ -94,10 +96,11 @@ export function MonthGrid({
       </Row>
       <RenderDayContext value={renderDay}>
         <Calendar
+          current={shownFirstDate}
           customHeader={WeekdayHeader}
           dayComponent={Day}
           hideExtraDays
-          initialDate={firstDate}
+          key={shownFirstDate}
           style={{ paddingLeft: 0, paddingRight: 0 }}
           theme={CALENDAR_THEME}
         />

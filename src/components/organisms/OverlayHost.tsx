@@ -6,7 +6,10 @@ import {
   OverlayContext,
   type OpenOverlay,
 } from '@/context/OverlayContext';
+import { useTheme } from '@/context/ThemeContext';
 
+import { Appear } from '../atoms/Appear';
+import { Deferred } from '../atoms/Deferred';
 import { hideToast } from './Toast';
 
 interface Overlay {
@@ -20,6 +23,7 @@ interface Overlay {
  */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const [overlays, setOverlays] = useState<Overlay[]>([]);
+  const { scrimColor } = useTheme();
   const nextIdRef = useRef(0);
 
   const openOverlay = useCallback<OpenOverlay>((render) => {
@@ -51,7 +55,11 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
           key={id}
           style={StyleSheet.absoluteFill}
         >
-          {element}
+          <Appear
+            motion="fade"
+            style={[StyleSheet.absoluteFill, { backgroundColor: scrimColor }]}
+          />
+          <Deferred>{element}</Deferred>
         </View>
       ))}
     </OverlayContext>

@@ -19,9 +19,9 @@ import { AppText } from '../atoms/AppText';
 import { IconButton } from '../atoms/IconButton';
 import { Row, Stack } from '../atoms/Stack';
 import { useAnnouncement } from '../atoms/useAnnouncement';
+import { DismissArea } from '../molecules/DismissArea';
 import { FormScrollView } from '../molecules/FormScrollView';
 import { ScreenNotice } from '../molecules/ScreenNotice';
-import { Scrim } from '../molecules/Scrim';
 
 const DISMISS_DISTANCE = 80;
 
@@ -66,7 +66,7 @@ export function Sheet({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
-      <Scrim onDismiss={onClose} />
+      <DismissArea onDismiss={onClose} />
       <Appear
         motion="slide"
         style={[styles.shrink, { marginTop: insets.top + SPACING.md }]}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_GUTTER, SPACING } from '@/assets/theme/layout';
 import { useTheme } from '@/context/ThemeContext';
 
+import { Deferred } from '../atoms/Deferred';
 import { Stack } from '../atoms/Stack';
 import { FormScrollView } from '../molecules/FormScrollView';
 import { ScreenNotice } from '../molecules/ScreenNotice';
@@ -47,7 +48,7 @@ export function ScreenFrame({
       <ScreenNotice />
       {hasOwnScroll ? (
         <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>
-          {children}
+          <Deferred>{children}</Deferred>
         </View>
       ) : (
         <FormScrollView
@@ -56,7 +57,7 @@ export function ScreenFrame({
             { paddingBottom: SPACING.xl + (footer ? 0 : bottomInset) },
           ]}
         >
-          {children}
+          <Deferred>{children}</Deferred>
         </FormScrollView>
       )}
       {footer && (

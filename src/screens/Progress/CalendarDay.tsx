@@ -9,17 +9,16 @@ import { Touchable } from '@/components/atoms/Touchable';
 import { useTheme } from '@/context/ThemeContext';
 import { formatLongDate } from '@/domain/format/dates';
 import { getDateParts, type LocalDate } from '@/domain/time/localDate';
+import { useAppSelector } from '@/hooks/store';
 import { useCallDay } from '@/hooks/useCallDay';
+import { useOpenCallSheet } from '@/screens/CallSheet/useOpenCallSheet';
+import { selectToday } from '@/store/selectors';
 
 const GLYPH_SIZE = 14;
 
-interface Props {
-  date: LocalDate;
-  onPress: (date: LocalDate) => void;
-  today: LocalDate;
-}
-
-export function CalendarDay({ date, onPress, today }: Props): ReactNode {
+export function CalendarDay({ date }: { date: LocalDate }): ReactNode {
+  const openCallSheet = useOpenCallSheet();
+  const today = useAppSelector(selectToday);
   const { colors, tints } = useTheme();
   const { glyph, label } = useCallDay(date);
   const isFuture = date > today;
@@ -30,7 +29,7 @@ export function CalendarDay({ date, onPress, today }: Props): ReactNode {
       label={
         isFuture ? formatLongDate(date) : `${formatLongDate(date)}, ${label}`
       }
-      onPress={() => onPress(date)}
+      onPress={() => openCallSheet(date)}
       style={[
         styles.day,
         glyph && { backgroundColor: tints[glyph.color] },

@@ -7,9 +7,12 @@ import { Card } from '@/components/atoms/Card';
 import { MonthGrid } from '@/components/organisms/MonthGrid';
 import { formatMonth } from '@/domain/format/dates';
 import { countOutcomes, getMonthCalls } from '@/domain/progress/callCounts';
-import { getMonth, type LocalMonth } from '@/domain/time/localDate';
+import {
+  getMonth,
+  type LocalDate,
+  type LocalMonth,
+} from '@/domain/time/localDate';
 import { useAppSelector } from '@/hooks/store';
-import { useOpenCallSheet } from '@/screens/CallSheet/useOpenCallSheet';
 import {
   selectCallsByDate,
   selectPendingTests,
@@ -20,9 +23,12 @@ import { CalendarDay } from './CalendarDay';
 import { OutcomeTotals } from './OutcomeTotals';
 import { SummaryCard } from './SummaryCard';
 
+function renderDay(date: LocalDate): ReactNode {
+  return <CalendarDay date={date} />;
+}
+
 export function CalendarView(): ReactNode {
   const navigation = useNavigation();
-  const openCallSheet = useOpenCallSheet();
   const today = useAppSelector(selectToday);
   const callsByDate = useAppSelector(selectCallsByDate);
   const pendingTests = useAppSelector(selectPendingTests);
@@ -38,9 +44,7 @@ export function CalendarView(): ReactNode {
           maxMonth={currentMonth}
           month={month}
           onMonthChange={setChosenMonth}
-          renderDay={(date) => (
-            <CalendarDay date={date} onPress={openCallSheet} today={today} />
-          )}
+          renderDay={renderDay}
         />
         {!isCurrentMonth && (
           <Button

@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/atoms/Button';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
@@ -14,11 +14,18 @@ import { DashboardView } from './DashboardView';
 import { FreeView } from './FreeView';
 import { PRO_VIEWS, type ProView } from './proViews';
 
+const VIEW_ELEMENTS: Record<ProView, ReactNode> = {
+  calendar: <CalendarView />,
+  dashboard: <DashboardView />,
+};
+
 export function ProgressScreen({
   navigation,
 }: TabScreenProps<'Progress'>): ReactNode {
   const isPro = useAppSelector(selectIsPro);
   const [view, setView] = useState<ProView>('dashboard');
+  // The segment paints first, and the view follows.
+  const shownView = useDeferredValue(view);
 
   /** A purchase returns to this screen, which then shows `requestedView`. */
   function openPaywall(requestedView: ProView): void {
@@ -52,7 +59,7 @@ export function ProgressScreen({
             options={PRO_VIEWS}
             value={view}
           />
-          {view === 'dashboard' ? <DashboardView /> : <CalendarView />}
+          {VIEW_ELEMENTS[shownView]}
         </>
       ) : (
         <FreeView onRequestView={openPaywall} />

@@ -46,7 +46,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
       >
         <HasOverlayContext value={overlays.length > 0}>
           {children}
-        </HasOverlayContext>{' '}
+        </HasOverlayContext>
       </View>
       {overlays.map(({ element, id }, index) => (
         <View

@@ -1,5 +1,5 @@
 import type { EventRecord, EventStatus } from '@/domain/records/event';
-import { addDays, type LocalDate } from '@/domain/time/localDate';
+import { addDays, getWeekday, type LocalDate } from '@/domain/time/localDate';
 import { createDateTime } from '@/domain/time/localDateTime';
 
 import type { Random } from './random';
@@ -64,7 +64,12 @@ function pickPastStatus(random: Random): EventStatus {
     : random.pickItem(['cancelled', 'missed', 'rescheduled'] as const);
 }
 
-/** Sorted by start. The nearest upcoming event is a hearing in two days. */
+function moveOffWeekend(date: LocalDate): LocalDate {
+  const weekday = getWeekday(date);
+  return addDays(date, Number(weekday === 0) - Number(weekday === 6));
+}
+
+/** Sorted by start. The nearest upcoming event is a hearing in about two days. */
 export function createSampleEvents(
   count: number,
   today: LocalDate,
@@ -77,7 +82,9 @@ export function createSampleEvents(
     const { time, ...template } =
       EVENT_CYCLE[((offset % cycleLength) + cycleLength) % cycleLength] ??
       GROUP_SESSION;
-    const date = addDays(today, 2 + Math.round(offset * DAYS_BETWEEN_EVENTS));
+    const date = moveOffWeekend(
+      addDays(today, 2 + Math.round(offset * DAYS_BETWEEN_EVENTS)),
+    );
     return {
       ...template,
       addToCalendar: false,

@@ -39,6 +39,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* A browser can still find, select and focus transparent text. */
+      .phone [aria-hidden='true'][style*='opacity: 0;'] {
+        visibility: hidden;
+      }
       @media (min-width: 860px) {
         #root {
           align-items: center;

@@ -1,5 +1,5 @@
 import { use, useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useAndroidBack } from '@/components/atoms/useAndroidBack';
 import { ScreenNoticeContext } from '@/context/ScreenNoticeContext';
@@ -11,6 +11,10 @@ import { LockScreen } from './LockScreen';
 import { PasscodeRemovedNotice } from './PasscodeRemovedNotice';
 
 const PASSCODE_REMOVED_NOTICE = <PasscodeRemovedNotice />;
+
+// With `display: 'none'`, iOS destroys the native views, and on Android every
+// list is laid out at zero height and loses its scroll position.
+const HIDDEN_STYLE = { opacity: 0, pointerEvents: 'none' } as const;
 
 /** The lock screen in front of screens that are still mounted. */
 function LockCover(): ReactNode {
@@ -43,7 +47,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
       <View
         aria-hidden={isHidden}
         collapsable={false}
-        style={[styles.content, isHidden && styles.hidden]}
+        style={[{ flex: 1 }, isHidden && HIDDEN_STYLE]}
       >
         <ScreenNoticeContext
           value={storageNotice ?? (isBypassed ? PASSCODE_REMOVED_NOTICE : null)}
@@ -55,14 +59,3 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-  // With `display: 'none'`, Fabric on iOS destroys the native views, and with
-  // them the native stack's view controllers and every scroll position.
-  // Android keeps them, and takes them out of the keyboard's focus order.
-  hidden:
-    Platform.OS === 'ios'
-      ? { opacity: 0, pointerEvents: 'none' }
-      : { display: 'none' },
-});

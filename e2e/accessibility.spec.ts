@@ -5,9 +5,9 @@ import { CATALOG } from './catalog/catalog';
 import { formatTitle, visitStates } from './catalog/stateSequence';
 import {
   COLOR_SCHEMES,
+  DEFAULT_DISPLAY,
   DESKTOP,
   LARGE_TEXT,
-  PHONE,
   setColorScheme,
   setDisplay,
 } from './display/display';
@@ -43,7 +43,10 @@ for (const sequence of CATALOG) {
     page,
   }) => {
     await visitStates(daykeep, sequence, async (name) => {
-      for (const display of [LARGE_TEXT, { ...PHONE, fontScale: 2 }]) {
+      for (const display of [
+        LARGE_TEXT,
+        { ...DEFAULT_DISPLAY, fontScale: 2 },
+      ]) {
         await setDisplay(page, display);
         expect
           .soft(
@@ -53,7 +56,7 @@ for (const sequence of CATALOG) {
           .toEqual([]);
       }
 
-      await setDisplay(page, sequence.isWide ? DESKTOP : PHONE);
+      await setDisplay(page, sequence.isWide ? DESKTOP : DEFAULT_DISPLAY);
       for (const colorScheme of COLOR_SCHEMES) {
         await setColorScheme(page, colorScheme);
         expect

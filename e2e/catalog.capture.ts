@@ -6,12 +6,12 @@ import { CATALOG } from './catalog/catalog';
 import { formatTitle, visitStates } from './catalog/stateSequence';
 import {
   COLOR_SCHEMES,
+  DEFAULT_DISPLAY,
   DESKTOP,
   LARGE_TEXT,
-  PHONE,
   setColorScheme,
   setDisplay,
-  SMALL_PHONE,
+  SMALL_DISPLAY,
   type Display,
 } from './display/display';
 import { test } from './fixtures';
@@ -66,12 +66,12 @@ for (const sequence of CATALOG) {
   test(formatTitle(sequence), async ({ daykeep, page }) => {
     const displays = sequence.isWide
       ? [DESKTOP]
-      : [PHONE, SMALL_PHONE, LARGE_TEXT];
+      : [DEFAULT_DISPLAY, SMALL_DISPLAY, LARGE_TEXT];
     await visitStates(daykeep, sequence, async (name) => {
       for (const display of displays) {
         await captureDisplay(page, display, name);
       }
-      await setDisplay(page, PHONE);
+      await setDisplay(page, DEFAULT_DISPLAY);
     });
   });
 }

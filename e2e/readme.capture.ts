@@ -5,13 +5,13 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { PRO_QUERY } from './catalog/stateSequence';
-import { PHONE, setColorScheme } from './display/display';
+import { DEFAULT_DISPLAY, setColorScheme } from './display/display';
 import { test } from './fixtures';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const PIXEL_RATIO = 1.5;
-const WIDTH = PHONE.width * PIXEL_RATIO;
-const HEIGHT = PHONE.height * PIXEL_RATIO;
+const WIDTH = DEFAULT_DISPLAY.width * PIXEL_RATIO;
+const HEIGHT = DEFAULT_DISPLAY.height * PIXEL_RATIO;
 const GAP = 30;
 
 function createOutline(paint: string): Buffer {

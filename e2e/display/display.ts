@@ -11,9 +11,13 @@ export interface Display {
   width: number;
 }
 
-export const PHONE: Display = { fontScale: 1, height: 844, width: 390 };
-export const SMALL_PHONE: Display = { fontScale: 1, height: 568, width: 320 };
-export const LARGE_TEXT: Display = { ...SMALL_PHONE, fontScale: 2 };
+export const DEFAULT_DISPLAY: Display = {
+  fontScale: 1,
+  height: 844,
+  width: 390,
+};
+export const SMALL_DISPLAY: Display = { fontScale: 1, height: 568, width: 320 };
+export const LARGE_TEXT: Display = { ...SMALL_DISPLAY, fontScale: 2 };
 export const DESKTOP: Display = { fontScale: 1, height: 900, width: 1280 };
 
 const FONT_SCALE_MODULE = path.relative(

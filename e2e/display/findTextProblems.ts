@@ -11,8 +11,8 @@ export function findTextProblems(): string[] {
   );
 
   function checkWords(node: ChildNode, element: Element): string[] {
-    const words = (node.textContent ?? '').matchAll(/[^\s/-]+/g);
-    return [...words].flatMap(({ 0: word, index }) => {
+    const wordMatches = (node.textContent ?? '').matchAll(/[^\s/-]+/g);
+    return [...wordMatches].flatMap(({ 0: word, index }) => {
       const range = new Range();
       range.setStart(node, index);
       range.setEnd(node, index + word.length);

@@ -12,27 +12,31 @@ const NUMBER_FORMATS = [
   /^\+[2-9]\d{6,14}$/,
 ];
 
-function removePunctuation(phone: string): string {
-  return normalizeInput(phone)
+function removePunctuation(phoneNumber: string): string {
+  return normalizeInput(phoneNumber)
     .replace(EXTENSION_MARKER, ',')
     .replace(/[\s()./-]/g, '');
 }
 
 /** The number is stored as typed; `createPhoneUrl` derives what is dialed. */
 export function parsePhone(text: string): ParseResult<string | null> {
-  const phone = parseText(text);
-  if (!phone.isValid || phone.value === null) {
-    return phone;
+  const phoneNumber = parseText(text);
+  if (!phoneNumber.isValid || phoneNumber.value === null) {
+    return phoneNumber;
   }
-  const number = removePunctuation(phone.value).replace(PAUSES_AND_TONES, '');
+  const number = removePunctuation(phoneNumber.value).replace(
+    PAUSES_AND_TONES,
+    '',
+  );
   return NUMBER_FORMATS.some((format) => format.test(number))
-    ? phone
+    ? phoneNumber
     : rejectInput('Enter only the phone number, like 555-010-0199.');
 }
 
-export function createPhoneUrl(phone: string): string {
-  const dialString = removePunctuation(phone).replace(/[a-z]/g, (letter) =>
-    KEYPAD_DIGITS.charAt(letter.charCodeAt(0) - 'a'.charCodeAt(0)),
+export function createPhoneUrl(phoneNumber: string): string {
+  const dialString = removePunctuation(phoneNumber).replace(
+    /[a-z]/g,
+    (letter) => KEYPAD_DIGITS.charAt(letter.charCodeAt(0) - 'a'.charCodeAt(0)),
   );
   return `tel:${dialString.replaceAll('#', '%23')}`;
 }

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { createContext, use, useDeferredValue, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 
@@ -70,8 +70,6 @@ export function MonthGrid({
   renderDay,
 }: Props): ReactNode {
   const firstDate = `${month}-01`;
-  // The title paints first, and the days follow.
-  const shownFirstDate = useDeferredValue(firstDate);
   const moveMonth = (monthCount: number): void =>
     onMonthChange(getMonth(addMonths(firstDate, monthCount)));
   return (
@@ -95,12 +93,13 @@ export function MonthGrid({
         />
       </Row>
       <RenderDayContext value={renderDay}>
+        {/* `initialDate` would show the old days under the new title for a frame. */}
         <Calendar
-          current={shownFirstDate}
+          current={firstDate}
           customHeader={WeekdayHeader}
           dayComponent={Day}
           hideExtraDays
-          key={shownFirstDate}
+          key={firstDate}
           style={{ paddingLeft: 0, paddingRight: 0 }}
           theme={CALENDAR_THEME}
         />
